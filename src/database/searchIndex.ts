@@ -1,0 +1,55 @@
+import type { SqlExecutor } from "../types/adapters/database";
+import { TAG_NAMES_JSON } from "./itemTags";
+import { encodeRows, insertRows, JSON_LIST } from "./parameters";
+
+const SEARCH_TABLE_COLUMNS = {
+  titleSearch: ["title", "tags", "domain"],
+  contentSearch: ["title", "tags", "url", "excerpt", "quoteSource", "notes", "body", "articleText"],
+} as const;
+
+export type SearchTable = keyof typeof SEARCH_TABLE_COLUMNS;
+type SearchColumn = (typeof SEARCH_TABLE_COLUMNS)[SearchTable][number];
+
+export type SearchDocument = { rowId: number } & Record<SearchColumn, string>;
+export type TagDocument = Pick<SearchDocument, "rowId" | "tags">;
+
+const TAGS_TEXT = `(SELECT coalesce(group_concat(value, ', '), '') FROM json_each(${TAG_NAMES_JSON}))`;
+
+/** Returns the searchable text of each item, before normalization. */
+export function selectSearchDocuments(executor: SqlExecutor, itemIds: string[]) {
+  return executor.getRows<SearchDocument>(
+    `SELECT items.rowId AS rowId, title, notes, ${TAGS_TEXT} AS tags,
+       coalesce(domain, '') AS domain, coalesce(url, '') AS url, coalesce(excerpt, '') AS excerpt,
+       coalesce(quoteSource, '') AS quoteSource, coalesce(body, '') AS body,
+       coalesce(articles.text, '') AS articleText
+     FROM items LEFT JOIN articles ON articles.itemId = items.id
+     WHERE items.id IN ${JSON_LIST} ORDER BY items.rowId`,
+    [JSON.stringify(itemIds)],
+  );
+}
+
+export function selectTagDocuments(executor: SqlExecutor, itemIds: string[]) {
+  return executor.getRows<TagDocument>(
+    `SELECT rowId, ${TAGS_TEXT} AS tags FROM items WHERE id IN ${JSON_LIST} ORDER BY rowId`,
+    [JSON.stringify(itemIds)],
+  );
+}
+
+export async function replaceSearchDocuments(executor: SqlExecutor, documents: SearchDocument[]) {
+  const rowIds = JSON.stringify(documents.map((document) => document.rowId));
+  for (const [table, columns] of Object.entries(SEARCH_TABLE_COLUMNS)) {
+    await executor.runStatement(`DELETE FROM ${table} WHERE rowid IN ${JSON_LIST}`, [rowIds]);
+    await insertRows(executor, table, ["rowId", ...columns], documents);
+  }
+}
+
+/** Replaces the `tags` column inside SQLite, so article text does not pass through JavaScript. */
+export async function updateSearchTags(executor: SqlExecutor, documents: TagDocument[]) {
+  for (const table of Object.keys(SEARCH_TABLE_COLUMNS)) {
+    await executor.runStatement(
+      `UPDATE ${table} SET tags = document.value ->> 1
+       FROM json_each(?) AS document WHERE ${table}.rowid = document.value ->> 0`,
+      [encodeRows(documents, ["rowId", "tags"])],
+    );
+  }
+}

@@ -1,0 +1,1 @@
+export type FeedErrorCode = "feed_not_found";

@@ -1,0 +1,1 @@
+export type PageErrorCode = "page_too_complex" | "article_not_found";
