@@ -13,6 +13,11 @@ export async function upsertArticle(
   );
 }
 
+/** For a change that leaves the text, and so the search index, as it is. */
+export async function updateArticleHtml(executor: SqlExecutor, itemId: string, html: string) {
+  await executor.runStatement("UPDATE articles SET html = ? WHERE itemId = ?", [html, itemId]);
+}
+
 export async function selectArticleHtml(
   executor: SqlExecutor,
   itemId: string,

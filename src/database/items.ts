@@ -19,6 +19,8 @@ export const ITEM_COLUMNS = [
   "attemptCount",
   "nextAttemptAt",
   "fetchPriority",
+  "fetchedAt",
+  "thumbnailUrl",
   "thumbnailPath",
   "mediaPath",
   "mimeType",

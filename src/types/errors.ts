@@ -23,6 +23,7 @@ export type InputErrorCode =
   | "url_required"
   | "url_invalid"
   | "url_scheme_unsupported"
+  | "url_taken"
   | "note_empty"
   | "quote_empty"
   | "title_required"

@@ -29,6 +29,10 @@ export type Item = {
   nextAttemptAt: number;
   /** Pending links with a higher value are fetched first. */
   fetchPriority: number;
+  /** When the page was stored. A pending link that has this value only lacks its images. */
+  fetchedAt: number | null;
+  /** The URL that `thumbnailPath` is downloaded from. */
+  thumbnailUrl: string | null;
   thumbnailPath: string | null;
   mediaPath: string | null;
   mimeType: string | null;
@@ -71,6 +75,7 @@ export type ItemSummary = Pick<
   | "quoteSource"
   | "excerpt"
   | "extractStatus"
+  | "attemptCount"
   | "thumbnailPath"
   | "mimeType"
   | "sizeBytes"

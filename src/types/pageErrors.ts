@@ -1,1 +1,1 @@
-export type PageErrorCode = "page_too_complex" | "article_not_found";
+export type PageErrorCode = "page_too_complex" | "article_not_found" | "article_shorter";

@@ -33,6 +33,8 @@ export function buildItem(
     attemptCount: 0,
     nextAttemptAt: 0,
     fetchPriority: 0,
+    fetchedAt: null,
+    thumbnailUrl: null,
     thumbnailPath: null,
     mediaPath: null,
     mimeType: null,

@@ -12,6 +12,14 @@ import { decodeUrlText, getDomain, parseTypedUrl } from "./webUrls";
 /** A link that the user saves is fetched before the finds of watchers and imported links. */
 export const FETCH_PRIORITY = { bulk: 0, interactive: 1 };
 
+/** Makes a link due for the queue, with all of its attempts left. */
+export const PENDING_STATE = {
+  extractStatus: "pending",
+  attemptCount: 0,
+  nextAttemptAt: 0,
+  lastError: null,
+} as const;
+
 /** `title` is provisional: the page's own title replaces it. */
 export type LinkInput = CaptureOptions & { url: string; title?: string | null };
 

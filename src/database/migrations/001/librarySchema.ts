@@ -31,6 +31,8 @@ CREATE TABLE items (
   attemptCount INTEGER NOT NULL,
   nextAttemptAt INTEGER NOT NULL,
   fetchPriority INTEGER NOT NULL,
+  fetchedAt INTEGER,
+  thumbnailUrl TEXT,
   thumbnailPath TEXT,
   mediaPath TEXT,
   mimeType TEXT,

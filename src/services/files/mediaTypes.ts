@@ -1,0 +1,33 @@
+import mime from "mime";
+
+import { sanitizeFileName, splitFileName } from "./storagePaths";
+
+export const GENERIC_MIME_TYPE = "application/octet-stream";
+
+/** Returns the lowercase type of a Content-Type value, or null if it is missing or unspecific. */
+export function parseMimeType(contentType: string | null | undefined): string | null {
+  const mimeType = contentType?.split(/[;,]/)[0]?.trim().toLowerCase() ?? "";
+  const isSpecific = /^[\w.+-]+\/[\w.+-]+$/.test(mimeType) && !mimeType.endsWith("/octet-stream");
+  return isSpecific ? mimeType : null;
+}
+
+export function getFileMimeType(file: { name: string; mimeType: string | null }): string {
+  return parseMimeType(file.mimeType) ?? mime.getType(file.name) ?? GENERIC_MIME_TYPE;
+}
+
+export function getFileItemType(mimeType: string): "image" | "audio" | "file" {
+  if (mimeType.startsWith("image/")) return "image";
+  return mimeType.startsWith("audio/") ? "audio" : "file";
+}
+
+/** Returns the usual extension with its dot, or "" for an unknown type. */
+export function getMimeExtension(mimeType: string): string {
+  const extension = mimeType === GENERIC_MIME_TYPE ? null : mime.getExtension(mimeType);
+  return extension ? `.${extension}` : "";
+}
+
+/** Returns a safe file name that has an extension, by which system viewers choose an app. */
+export function createStoredName(name: string, mimeType: string): string {
+  const hasKnownExtension = mime.getType(splitFileName(name).extension) !== null;
+  return sanitizeFileName(hasKnownExtension ? name : `${name}${getMimeExtension(mimeType)}`);
+}
