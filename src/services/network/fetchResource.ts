@@ -26,3 +26,11 @@ export async function assertOnline({ networkMonitor }: Pick<Dependencies, "netwo
     throw new AppError("offline", "networkMonitor.isOnline() returned false");
   }
 }
+
+/** A request that fails while this is true says nothing about the site, and does not count. */
+export async function isInterrupted(
+  { networkMonitor }: Pick<Dependencies, "networkMonitor">,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  return Boolean(signal?.aborted) || !(await networkMonitor.isOnline());
+}
