@@ -2,5 +2,26 @@ import type { BackupErrorCode } from "../../types/backup";
 import type { ErrorMessages } from "../../types/errors";
 
 export const BACKUP_ERROR_MESSAGES: ErrorMessages<BackupErrorCode> = {
-  backup_corrupt: "This zip file is damaged or incomplete.",
+  backup_corrupt: "This zip file is damaged or incomplete. Copy or download it again.",
+  backup_not_recognized:
+    "This file isn't a Tuckleaf backup. To add links from another app, use Import.",
+  backup_too_new:
+    "This backup was made by a newer version of Tuckleaf. Update the app and try again.",
+  backup_record_invalid: ({ location }) =>
+    `This backup is damaged: its library.json has an invalid value at ${location}.`,
+  backup_path_unsafe: ({ path }) =>
+    `This backup isn't safe to open: it points to “${path}”, outside the item's own folder.`,
+  backup_media_missing: ({ name }) => `This backup is incomplete: the file “${name}” is missing.`,
+  backup_unverified: "The backup came out incomplete and was discarded. Please try again.",
+  import_file_empty: "This file is empty. Export it again and choose the new file.",
+  import_format_unknown:
+    "Tuckleaf can't import this file. Choose a Tuckleaf backup, a bookmarks HTML file or a CSV file of links.",
+  import_is_opml: "This is a list of feeds (OPML). Import it from the Feeds tab.",
+  import_url_column_missing:
+    "This file has no column named “URL”. Put that heading above the web addresses and import it again.",
+  import_date_ambiguous: ({ value }) =>
+    `The date “${value}” could start with the day or the month. Format the dates like 2024-12-31 and import the file again.`,
+  import_date_rounded: ({ value }) =>
+    `A spreadsheet has rounded the dates in this file, as in “${value}”. Import the original export, or remove the date column.`,
+  export_has_no_notes: "There are no notes to export yet.",
 };
