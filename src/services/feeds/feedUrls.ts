@@ -1,5 +1,22 @@
 import { normalizeUrl } from "../links/normalizeUrl";
-import { parseTypedUrl } from "../links/webUrls";
+import { parseTypedUrl, resolveWebUrl } from "../links/webUrls";
+
+// Matches only URLs that `new URL` accepts: an ASCII host name without "xn--" labels, and no port.
+const SIMPLE_URL_PATTERN = /^https?:\/\/(?:(?!xn--)[a-z\d-]+\.)+[a-z]+(?:[/?#][!-~]*)?$/i;
+// Matches only URLs that `normalizeUrl` returns unchanged.
+const NORMALIZED_URL_PATTERN =
+  /^https?:\/\/(?:[a-z\d-]+\.)+[a-z]+(?:\/(?:[\w-][\w.-]*)?)+(?:\?[a-z]+=[\w-]+)?$/;
+
+/** Like `resolveWebUrl`, but skips the URL parser, which is slow on Hermes, where it can. */
+export function resolveFeedUrl(reference: string | null, baseUrl?: string): string | null {
+  if (!reference || reference.startsWith("data:")) return null;
+  return SIMPLE_URL_PATTERN.test(reference) ? reference : resolveWebUrl(reference, baseUrl);
+}
+
+/** Returns the result of `normalizeUrl`, and likewise skips the URL parser where it can. */
+export function normalizeFeedUrl(url: string): string {
+  return NORMALIZED_URL_PATTERN.test(url) ? url : normalizeUrl(url);
+}
 
 /** Like `parseTypedUrl`, but also accepts `feed://host/path` and `feed:https://host/path`. */
 export function parseFeedAddress(input: string): string {
@@ -19,5 +36,5 @@ export function removeUrlVariants(normalizedUrl: string): string {
 
 /** Returns the identity of a subscription. `feedUrl` must be a valid URL. */
 export function getFeedUrlKey(feedUrl: string): string {
-  return removeUrlVariants(normalizeUrl(feedUrl));
+  return removeUrlVariants(normalizeFeedUrl(feedUrl));
 }

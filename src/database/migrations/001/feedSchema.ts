@@ -17,6 +17,8 @@ CREATE TABLE feeds (
   lastError TEXT
 ) STRICT;
 
+CREATE INDEX feeds_groupName ON feeds (groupName, id);
+
 CREATE TABLE feedArticles (
   -- Arrival order. An explicit rowid survives VACUUM.
   rowId INTEGER PRIMARY KEY,
@@ -57,6 +59,7 @@ CREATE INDEX feedArticles_feed_unread ON feedArticles (feedId, sortAt, rowId, st
 CREATE INDEX feedArticles_feed_saved ON feedArticles (feedId, sortAt)
   WHERE savedItemId IS NOT NULL;
 
+CREATE INDEX feedArticles_unreadStories ON feedArticles (storyKey) WHERE read = 0;
 CREATE INDEX feedArticles_savedItemId ON feedArticles (savedItemId) WHERE savedItemId IS NOT NULL;
 CREATE INDEX feedArticles_normalizedLink ON feedArticles (normalizedLink);
 CREATE INDEX feedArticles_prunable ON feedArticles (fetchedAt) WHERE savedItemId IS NULL;

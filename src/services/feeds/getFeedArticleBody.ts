@@ -1,0 +1,55 @@
+import { escapeAttribute } from "entities";
+
+import { selectFeedArticleContent } from "../../database/feedArticleContents";
+import type { Dependencies } from "../../types/dependencies";
+import type { FeedArticleBody, FeedArticleDetail } from "../../types/feeds";
+import { createArticleContent } from "../articles/createArticleContent";
+import { getMediaKind } from "./articleLabels";
+import { getFeedArticle } from "./listFeedArticles";
+import { decodeEntryContent, previewContent } from "./parsing/previewContent";
+
+const BLOCK_TAG_PATTERN = /<(p|br|div|[uod]l|h\d|pre|table|blockquote|figure)\b/i;
+const BARE_URL_PATTERN = /https?:\/\/[^\s"]*[^\s".,;:!?)]/g;
+
+/** Returns the sanitized article: the page's text if that was loaded, else the entry's. */
+export async function getFeedArticleBody(
+  dependencies: Pick<Dependencies, "database">,
+  articleId: string,
+): Promise<FeedArticleBody> {
+  const content = await selectFeedArticleContent(dependencies.database, articleId);
+  const article = await getFeedArticle(dependencies, articleId);
+  const fullHtml = content?.fullHtml ?? null;
+  const html = fullHtml ?? (content ? formatPlainText(decodeEntryContent(content)) : "");
+  const baseUrl = content?.baseUrl ?? article.link ?? "";
+  const hasImage = previewContent({ format: "html", baseUrl, source: html }).imageUrl !== null;
+  const image =
+    article.imageUrl && !hasImage
+      ? `<p><img src="${escapeAttribute(article.imageUrl)}" alt=""></p>`
+      : "";
+  return {
+    ...createArticleContent(image + formatEnclosureLink(article) + html, baseUrl),
+    isFullText: fullHtml !== null,
+  };
+}
+
+/** Podcast and video descriptions are often plain text, with line breaks and bare URLs. */
+function formatPlainText(html: string): string {
+  if (html === "" || BLOCK_TAG_PATTERN.test(html)) return html;
+  const linkedHtml = html.includes("<")
+    ? html
+    : html.replace(BARE_URL_PATTERN, '<a href="$&">$&</a>');
+  return linkedHtml
+    .split(/\n\s*\n/)
+    .map((paragraph) => `<p>${paragraph.trim().replaceAll("\n", "<br>")}</p>`)
+    .join("");
+}
+
+function formatEnclosureLink({ link, enclosureUrl, enclosureType }: FeedArticleDetail): string {
+  if (enclosureUrl === null) return "";
+  const { url, label } = {
+    audio: { url: enclosureUrl, label: "Listen to this episode" },
+    video: { url: link ?? enclosureUrl, label: "Watch this video" },
+    file: { url: enclosureUrl, label: "Open the attachment" },
+  }[getMediaKind(enclosureType) ?? "file"];
+  return `<p><a href="${escapeAttribute(url)}">${label}</a></p>`;
+}
