@@ -3,17 +3,24 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { FeedArticlesParams, FeedReaderParams } from "./feedRoutes";
 
+export type CollectionsParamList = {
+  CollectionList: undefined;
+  CollectionItems: { collectionId: string };
+};
+
+export type FeedsParamList = { FeedList: undefined; FeedArticles: FeedArticlesParams };
+
 export type TabParamList = {
   Library: undefined;
-  Collections: undefined;
-  Feeds: undefined;
+  Collections: NavigatorScreenParams<CollectionsParamList> | undefined;
+  Feeds: NavigatorScreenParams<FeedsParamList> | undefined;
   More: undefined;
 };
 
+/** The screens that cover the tab bar. */
 export type StackParamList = {
   Home: NavigatorScreenParams<TabParamList> | undefined;
   Search: undefined;
-  CollectionItems: { collectionId: string };
   TagItems: { tagId: string };
   ItemDetail: { itemId: string };
   EditItem: { itemId: string };
@@ -22,7 +29,6 @@ export type StackParamList = {
   Reader: { itemId: string };
   Browser: { url: string; itemId?: string; feedArticleId?: string };
   AddFeed: { url?: string } | undefined;
-  FeedArticles: FeedArticlesParams;
   FeedReader: FeedReaderParams;
   Tags: undefined;
   Watchers: undefined;
@@ -30,7 +36,9 @@ export type StackParamList = {
   Restore: undefined;
 };
 
-export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
-  StackParamList,
+export type ScreenParamList = StackParamList & CollectionsParamList & FeedsParamList;
+
+export type ScreenProps<Name extends keyof ScreenParamList> = NativeStackScreenProps<
+  ScreenParamList,
   Name
 >;

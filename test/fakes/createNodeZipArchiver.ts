@@ -29,7 +29,7 @@ export function createNodeZipArchiver(fileStore: NodeFileStore): ZipArchiver {
       (await readEntries(archivePath)).map(([name, bytes]) => ({ name, sizeBytes: bytes.length })),
     async extractEntries(archivePath, entryNames, outputDirectory) {
       for (const [name, bytes] of await readEntries(archivePath)) {
-        if (entryNames.includes(name))
+        if (entryNames.some((entryName) => `${name}/`.startsWith(`${entryName}/`)))
           await fileStore.writeBytes(`${outputDirectory}/${name}`, bytes);
       }
     },

@@ -1,0 +1,35 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+type SessionState = {
+  /** Set while the Capture sheet is open. `collectionId` is its initial collection. */
+  capture: { collectionId: string | null } | null;
+  /** During multi-select, the selection's action bar replaces the tab bar. */
+  isSelecting: boolean;
+  /** Failures of work that no tap started. Each distinct message is shown once. */
+  failureMessages: string[];
+};
+
+const initialState: SessionState = { capture: null, isSelecting: false, failureMessages: [] };
+
+/** Interface state that several screens share, and that is not persisted. */
+export const sessionSlice = createSlice({
+  name: "session",
+  initialState,
+  reducers: {
+    openCapture(state, action: PayloadAction<string | undefined>) {
+      state.capture = { collectionId: action.payload ?? null };
+    },
+    closeCapture(state) {
+      state.capture = null;
+    },
+    setIsSelecting(state, action: PayloadAction<boolean>) {
+      state.isSelecting = action.payload;
+    },
+    reportFailure(state, action: PayloadAction<string>) {
+      if (!state.failureMessages.includes(action.payload))
+        state.failureMessages.push(action.payload);
+    },
+  },
+});
+
+export const { openCapture, closeCapture, setIsSelecting, reportFailure } = sessionSlice.actions;
