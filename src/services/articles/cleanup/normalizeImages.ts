@@ -1,0 +1,109 @@
+import { getNameWords } from "../elements";
+
+const LAZY_SOURCE_ATTRIBUTE_PATTERN =
+  /^data-(?:[\w-]+-)?(?:src|original|lazy|lazyload|url|image|img)$/;
+const SRCSET_ATTRIBUTE_PATTERN = /srcset$/;
+const SRCSET_CANDIDATE_PATTERN = /([^\s,](?:\S*[^\s,])?)(?:\s+([\d.]+)([wx]))?/g;
+const PLACEHOLDER_SOURCE_PATTERN =
+  /^(?:data|about|blob|javascript):|^[#{[]|^(?:true|false|null|undefined|\d)$|(?:^|\/)(?:blank|spacer|pixel|transparent|clear|1x1|placeholder)\.(?:gif|png|svg)\b/i;
+const PIXEL_STYLE_PATTERN = /(?:^|[;\s])(?:width|height)\s*:\s*[12]px/i;
+const SUPPORTED_TYPE_PATTERN = /^image\/(?:jpeg|png|gif|webp)$/i;
+const MAX_TRACKING_PIXEL_SIZE = 2;
+/** The width of a phone screen in device pixels. */
+const TARGET_WIDTH = 1200;
+const TARGET_DENSITY = 2;
+
+/**
+ * Replaces each image under `root`, however it is lazy-loaded, with one `img` whose `src` is the
+ * real image. Removes placeholders and tracking pixels, and turns emoji images into text.
+ */
+export function normalizeImages(root: Element): void {
+  for (const noscript of root.querySelectorAll("noscript")) unwrapFallbackImage(noscript);
+  for (const element of root.querySelectorAll("picture, amp-img, img")) {
+    element.replaceWith(...createReplacement(element));
+  }
+}
+
+/** A lazy loader puts the real image in a `noscript` next to its placeholder. */
+function unwrapFallbackImage(noscript: Element): void {
+  const fallback = findSoleImage(noscript);
+  if (!fallback || isTrackingPixel(fallback)) return;
+  const placeholder = [noscript.previousElementSibling, noscript.nextElementSibling].find(
+    (sibling) => sibling && sibling.localName !== "noscript" && findSoleImage(sibling),
+  );
+  // Analytics scripts also use noscript images, which have no description.
+  if (!placeholder && !fallback.getAttribute("alt") && !noscript.closest("figure")) return;
+  placeholder?.remove();
+  noscript.before(fallback);
+  noscript.replaceChildren();
+}
+
+function findSoleImage(element: Element): Element | null {
+  if (element.localName === "img") return element;
+  const [image, otherImage] = element.getElementsByTagName("img");
+  return image && !otherImage && !element.textContent.trim() ? image : null;
+}
+
+function createReplacement(element: Element): (Element | string)[] {
+  const image = element.getElementsByTagName("img")[0] ?? element;
+  const alt = image.getAttribute("alt");
+  if (alt && /\b(?:emoji|smiley)\b/.test(getNameWords(image))) return [alt];
+
+  const preferredSource = findPreferredSource(image) ?? findPictureSource(element, image);
+  const isPixel = isTrackingPixel(image);
+  const source = preferredSource ?? (isPixel ? null : getRealSource(image.getAttribute("src")));
+  if (!source) return [];
+
+  const replacement = element.ownerDocument.createElement("img");
+  replacement.setAttribute("src", source);
+  for (const name of isPixel ? ["alt"] : ["alt", "width", "height"]) {
+    const value = image.getAttribute(name);
+    if (value) replacement.setAttribute(name, value);
+  }
+  return [replacement];
+}
+
+function findPreferredSource(image: Element): string | undefined {
+  const names = image.getAttributeNames().sort();
+  const readValues = (pattern: RegExp) =>
+    names.filter((name) => pattern.test(name)).map((name) => image.getAttribute(name) ?? "");
+  const sources = [
+    ...readValues(SRCSET_ATTRIBUTE_PATTERN).map(selectCandidate),
+    ...readValues(LAZY_SOURCE_ATTRIBUTE_PATTERN),
+  ];
+  return sources.map(getRealSource).find(Boolean);
+}
+
+function findPictureSource(picture: Element, image: Element): string | undefined {
+  if (getRealSource(image.getAttribute("src"))) return undefined;
+  return [...picture.getElementsByTagName("source")]
+    .filter((source) => SUPPORTED_TYPE_PATTERN.test(source.getAttribute("type") ?? "image/jpeg"))
+    .map(findPreferredSource)
+    .find(Boolean);
+}
+
+function getRealSource(source: string | null | undefined): string | undefined {
+  const trimmedSource = source?.trim();
+  return trimmedSource && !PLACEHOLDER_SOURCE_PATTERN.test(trimmedSource)
+    ? trimmedSource
+    : undefined;
+}
+
+/** Returns the smallest candidate that is sharp on a phone, else the largest. */
+function selectCandidate(srcset: string): string | undefined {
+  const candidates = [...srcset.matchAll(SRCSET_CANDIDATE_PATTERN)]
+    .map(([, source, size = "1", unit]) => ({
+      source,
+      scale: Number(size) / (unit === "w" ? TARGET_WIDTH : TARGET_DENSITY),
+    }))
+    .sort((first, second) => first.scale - second.scale);
+  return (candidates.find(({ scale }) => scale >= 1) ?? candidates.at(-1))?.source;
+}
+
+function isTrackingPixel(image: Element): boolean {
+  const sizes = [image.getAttribute("width"), image.getAttribute("height")];
+  return (
+    sizes.some((size) => Number.parseFloat(size ?? "") <= MAX_TRACKING_PIXEL_SIZE) ||
+    PIXEL_STYLE_PATTERN.test(image.getAttribute("style") ?? "")
+  );
+}

@@ -1,0 +1,97 @@
+import { decodeHTML } from "entities";
+
+import type { ExtractedPage } from "../../types/articles";
+import { resolveWebUrl } from "../links/webUrls";
+import { parseDate } from "../parseDate";
+import { collapseWhitespace } from "../text";
+
+const THUMBNAIL_KEYS = [
+  "og:image",
+  "og:image:secure_url",
+  "og:image:url",
+  "twitter:image",
+  "twitter:image:src",
+  "image_src",
+  "thumbnailurl",
+  "thumbnail",
+  "image",
+];
+const DATE_KEYS = [
+  "article:published_time",
+  "datepublished",
+  "uploaddate",
+  "dc.date",
+  "dcterms.created",
+  "citation_publication_date",
+  "pubdate",
+  "date",
+];
+const BYLINE_SELECTORS = [
+  "[itemprop~=author] [itemprop~=name]",
+  "a[rel~=author], [class*=author-name]",
+  "[itemprop~=author], .author",
+  "[class*=byline i]",
+];
+const MAX_BYLINE_LENGTH = 100;
+
+export type PageMetadata = Omit<ExtractedPage, "article" | "direction">;
+
+/** Reads what `document` declares about itself. `title` is only the title meant for sharing. */
+export function readMetadata(document: Document, baseUrl: string): PageMetadata {
+  const declarations = readDeclarations(document);
+  const listValues = (keys: string[]) => keys.flatMap((key) => declarations.get(key) ?? []);
+  const findText = (...keys: string[]) => cleanText(listValues(keys)[0]);
+  const { documentElement } = document;
+
+  const thumbnailUrl = listValues(THUMBNAIL_KEYS)
+    .map((source) => resolveWebUrl(source, baseUrl))
+    .find(Boolean);
+  const dateTexts = [
+    ...listValues(DATE_KEYS),
+    document.querySelector("time[itemprop~=datePublished], article time")?.getAttribute("datetime"),
+  ];
+  const language =
+    documentElement.getAttribute("lang") ||
+    documentElement.getAttribute("xml:lang") ||
+    findText("content-language", "og:locale");
+  const pageType = findText("og:type") ?? "";
+  const hasPlayer = findText("og:video", "og:video:url", "og:video:secure_url", "twitter:player");
+  return {
+    title: findText("og:title", "twitter:title"),
+    excerpt: findText("og:description", "description", "twitter:description"),
+    author: findText("author", "citation_author") ?? findByline(document),
+    siteName: findText("og:site_name", "application-name"),
+    publishedAt: dateTexts.map((text) => parseDate(text ?? "")).find(Boolean) ?? null,
+    language:
+      language?.replaceAll("_", "-").match(/^[a-z]{2,3}\b(?:-[a-z\d]{2,8}){0,3}/i)?.[0] ?? null,
+    thumbnailUrl: thumbnailUrl ?? null,
+    isVideo: /^video/i.test(pageType) || (hasPlayer !== null && !/^article/i.test(pageType)),
+  };
+}
+
+/** Decodes entities, which publishers often escape twice. Returns null for blank `text`. */
+export function cleanText(text: string | null | undefined): string | null {
+  const decodedText = (text ?? "").replace(/&#?\w+;/g, (entity) => decodeHTML(entity));
+  return collapseWhitespace(decodedText) || null;
+}
+
+/** Returns the first value of each `meta` and `link`, keyed by its lowercase name. */
+function readDeclarations(document: Document): Map<string, string> {
+  const declarations = new Map<string, string>();
+  for (const element of document.querySelectorAll("meta, link")) {
+    const value = (element.getAttribute("content") ?? element.getAttribute("href"))?.trim();
+    for (const attributeName of ["property", "name", "itemprop", "http-equiv", "rel"]) {
+      const key = element.getAttribute(attributeName)?.trim().toLowerCase();
+      if (key && value && !declarations.has(key)) declarations.set(key, value);
+    }
+  }
+  return declarations;
+}
+
+function findByline(document: Document): string | null {
+  for (const selector of BYLINE_SELECTORS) {
+    const text = cleanText(document.body.querySelector(selector)?.textContent);
+    if (text && text.length <= MAX_BYLINE_LENGTH) return text;
+  }
+  return null;
+}
