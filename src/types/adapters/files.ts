@@ -51,6 +51,7 @@ export type ZipArchiver = {
   ) => Promise<void>;
   /** Lists files, without directories. `sizeBytes` is the declared uncompressed size. */
   listEntries: (archivePath: string) => Promise<ZipEntry[]>;
+  /** A directory's name selects its contents. Keep `entryNames` short: each costs one pass. */
   extractEntries: (
     archivePath: string,
     entryNames: string[],
@@ -60,8 +61,8 @@ export type ZipArchiver = {
 
 export type ImageResizer = {
   /**
-   * Writes a JPEG of `sourcePath`, at most `maxWidth` pixels wide, to `targetPath`.
-   * Rejects when the source cannot be decoded.
+   * Writes `sourcePath`, at most `maxWidth` pixels wide, to `targetPath`: as WebP, which keeps
+   * transparency, for the extension ".webp", else as JPEG. Rejects for an undecodable source.
    */
   writeThumbnail: (sourcePath: string, targetPath: string, maxWidth: number) => Promise<void>;
 };
