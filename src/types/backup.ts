@@ -9,6 +9,8 @@ export type BackupErrorCode =
   | "import_file_empty"
   | "import_format_unknown"
   | "import_is_opml"
+  | "import_is_workbook"
+  | "import_has_passwords"
   | "import_url_column_missing"
   | "import_date_ambiguous"
   | "import_date_rounded"
@@ -40,7 +42,7 @@ export type BackupRecord = {
 /** An automatic backup that has not succeeded. `lastError` is null if it was interrupted. */
 export type BackupAttempt = { startedAt: number; lastError: string | null };
 
-export type ProgressStep = "reading" | "checking" | "writing" | "compressing" | "adding";
+export type ProgressStep = "preparing" | "checking" | "writing" | "compressing" | "adding";
 
 /** `fraction` is between 0 and 1, or null when the step reports no progress. */
 export type Progress = { step: ProgressStep; fraction: number | null };

@@ -10,13 +10,15 @@ export const BACKUP_ERROR_MESSAGES: ErrorMessages<BackupErrorCode> = {
   backup_record_invalid: ({ location }) =>
     `This backup is damaged: its library.json has an invalid value at ${location}.`,
   backup_path_unsafe: ({ path }) =>
-    `This backup isn't safe to open: it points to “${path}”, outside the item's own folder.`,
+    `This backup isn't safe to open: it points to “${path}”, outside the folder where it belongs.`,
   backup_media_missing: ({ name }) => `This backup is incomplete: the file “${name}” is missing.`,
   backup_unverified: "The backup came out incomplete and was discarded. Please try again.",
   import_file_empty: "This file is empty. Export it again and choose the new file.",
   import_format_unknown:
     "Tuckleaf can't import this file. Choose a Tuckleaf backup, a bookmarks HTML file or a CSV file of links.",
   import_is_opml: "This is a list of feeds (OPML). Import it from the Feeds tab.",
+  import_is_workbook: "This is a spreadsheet. Save it as CSV and import that file.",
+  import_has_passwords: "This is a list of passwords, not of links, so Tuckleaf didn't import it.",
   import_url_column_missing:
     "This file has no column named “URL”. Put that heading above the web addresses and import it again.",
   import_date_ambiguous: ({ value }) =>

@@ -1,4 +1,5 @@
 import type { ExportedLink, LinkExport } from "../../types/backup";
+import { AppError } from "../../types/errors";
 import { parseTypedUrl } from "../links/webUrls";
 import { collapseWhitespace } from "../text";
 import { parseDateColumn } from "./exportDates";
@@ -36,6 +37,10 @@ const FAVORITE_STATUS_PATTERN = /^(starred|liked)$/i;
 export function parseCsvLinks(text: string): LinkExport | null {
   const table = parseCsvTable(text, (cells) => findColumnIndex(cells, HEADINGS.url) !== -1);
   if (!table) return null;
+  // Safari exports its passwords, with their sites' URLs, in the same zip as its bookmarks.
+  if (findColumnIndex(table.header, ["password"]) !== -1) {
+    throw new AppError("import_has_passwords", "header has a password column");
+  }
   const readColumn = (headings: string[]) => {
     const columnIndex = findColumnIndex(table.header, headings);
     return columnIndex === -1 ? [] : table.rows.map((cells) => cells[columnIndex]?.trim() ?? "");
