@@ -3,9 +3,8 @@ import { parseTypedUrl, resolveWebUrl } from "../links/webUrls";
 
 // Matches only URLs that `new URL` accepts: an ASCII host name without "xn--" labels, and no port.
 const SIMPLE_URL_PATTERN = /^https?:\/\/(?:(?!xn--)[a-z\d-]+\.)+[a-z]+(?:[/?#][!-~]*)?$/i;
-// Matches only URLs that `normalizeUrl` returns unchanged.
-const NORMALIZED_URL_PATTERN =
-  /^https?:\/\/(?:[a-z\d-]+\.)+[a-z]+(?:\/(?:[\w-][\w.-]*)?)+(?:\?[a-z]+=[\w-]+)?$/;
+// `normalizeUrl` returns these URLs unchanged, unless they have a "." or ".." segment.
+const NORMALIZED_URL_PATTERN = /^https?:\/\/[a-z\d.-]+\.[a-z]+\/[\w./,~-]*(?:\?[a-z]+=[\w-]+)?$/;
 
 /** Like `resolveWebUrl`, but skips the URL parser, which is slow on Hermes, where it can. */
 export function resolveFeedUrl(reference: string | null, baseUrl?: string): string | null {
@@ -15,7 +14,7 @@ export function resolveFeedUrl(reference: string | null, baseUrl?: string): stri
 
 /** Returns the result of `normalizeUrl`, and likewise skips the URL parser where it can. */
 export function normalizeFeedUrl(url: string): string {
-  return NORMALIZED_URL_PATTERN.test(url) ? url : normalizeUrl(url);
+  return NORMALIZED_URL_PATTERN.test(url) && !url.includes("/.") ? url : normalizeUrl(url);
 }
 
 /** Like `parseTypedUrl`, but also accepts `feed://host/path` and `feed:https://host/path`. */

@@ -6,6 +6,7 @@ import type { Feed } from "../../types/feeds";
 import { downloadLink } from "../links/downloadLink";
 import { assertOnline, isInterrupted } from "../network/fetchResource";
 import { queueFeedTask, waitForAll } from "./feedTasks";
+import { getFeedArticleBody } from "./getFeedArticleBody";
 import { getArticleLink, getFeedArticle } from "./listFeedArticles";
 
 const MAX_PAGES_PER_REFRESH = 25;
@@ -62,11 +63,11 @@ async function extractFullHtml(
   articleId: string,
   signal?: AbortSignal,
 ) {
-  const feedArticle = await getFeedArticle(dependencies, articleId);
-  const url = getArticleLink(feedArticle);
+  const url = getArticleLink(await getFeedArticle(dependencies, articleId));
   const content = await downloadLink(dependencies, url, signal);
   const article = "page" in content ? content.page.article : null;
-  if (!article || article.wordCount <= feedArticle.wordCount) {
+  const body = await getFeedArticleBody(dependencies, articleId);
+  if (!article || article.wordCount <= body.wordCount) {
     throw new AppError("feed_full_text_unavailable", `url ${url} has no longer article`);
   }
   return article.html;

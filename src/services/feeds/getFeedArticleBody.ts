@@ -6,7 +6,7 @@ import type { FeedArticleBody, FeedArticleDetail } from "../../types/feeds";
 import { createArticleContent } from "../articles/createArticleContent";
 import { getMediaKind } from "./articleLabels";
 import { getFeedArticle } from "./listFeedArticles";
-import { decodeEntryContent, previewContent } from "./parsing/previewContent";
+import { decodeEntryContent, findImageUrl } from "./parsing/previewContent";
 
 const BLOCK_TAG_PATTERN = /<(p|br|div|[uod]l|h\d|pre|table|blockquote|figure)\b/i;
 const BARE_URL_PATTERN = /https?:\/\/[^\s"]*[^\s".,;:!?)]/g;
@@ -21,7 +21,7 @@ export async function getFeedArticleBody(
   const fullHtml = content?.fullHtml ?? null;
   const html = fullHtml ?? (content ? formatPlainText(decodeEntryContent(content)) : "");
   const baseUrl = content?.baseUrl ?? article.link ?? "";
-  const hasImage = previewContent({ format: "html", baseUrl, source: html }).imageUrl !== null;
+  const hasImage = findImageUrl({ format: "html", baseUrl, source: html }) !== null;
   const image =
     article.imageUrl && !hasImage
       ? `<p><img src="${escapeAttribute(article.imageUrl)}" alt=""></p>`

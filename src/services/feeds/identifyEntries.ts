@@ -45,7 +45,7 @@ function identifyEntry(entry: FeedEntry): IncomingEntry {
   const heading = title || (link ? "" : (summary ?? ""));
   const guid = entry.guid ?? link ?? String(hashToInteger(`${heading} ${publishedAt}`));
   // Hashing all of the content would cost more than parsing it.
-  const fingerprint = `${content.source.length} ${summary ?? entry.imageUrl} ${enclosureUrl}`;
+  const fingerprint = `${content.source.length} ${enclosureUrl?.length} ${summary ?? enclosureUrl ?? entry.imageUrl}`;
   return {
     entry,
     link,

@@ -1,11 +1,15 @@
 import { decodeHTML, decodeHTMLAttribute, decodeXML } from "entities";
 
 import type { EntryContent, FeedEntry } from "../../../types/feeds";
-import { collapseWhitespace, truncateText } from "../../text";
+import { collapseWhitespace, takePrefix, truncateText } from "../../text";
 import { resolveFeedUrl } from "../feedUrls";
 
 const MAX_SUMMARY_LENGTH = 200;
-const SAMPLE_LENGTH = 400;
+const SAMPLE_LENGTH = 240;
+const MAX_SCANNED_TEXT_LENGTH = 2500;
+const MAX_SCANNED_TAGS = 1000;
+const MAX_INSPECTED_IMAGES = 20;
+const MAX_ENTITY_LENGTH = "&amp;#x1F600;".length;
 const TAG_DELIMITERS = {
   html: { open: "<", close: ">" },
   escapedHtml: { open: "&lt;", close: "&gt;" },
@@ -31,47 +35,70 @@ export function previewContent(
 ): Pick<FeedEntry, "summary" | "wordCount" | "imageUrl"> {
   const { format, source, baseUrl } = content;
   // XML also allows a literal ">", and "&#60;" for "<".
-  if (format === "escapedHtml" && (source.includes(">") || !source.includes("&lt;"))) {
+  if (format === "escapedHtml" && !(source.includes("&lt;") && source.includes("&gt;"))) {
     return previewContent({ format: "html", baseUrl, source: decodeXML(source) });
   }
-  const { open, close } = TAG_DELIMITERS[format];
-  const readHtml = (start: number, end: number) =>
-    decodeEntryContent({ format, baseUrl, source: source.slice(start, end) });
+  const { sample, sampledShare } = sampleText(content);
+  const text = collapseWhitespace(decodeHTML(sample));
+  return {
+    summary:
+      text === "" ? null : truncateText(sampledShare < 1 ? `${text}…` : text, MAX_SUMMARY_LENGTH),
+    wordCount: text === "" ? 0 : Math.round(text.split(" ").length / sampledShare),
+    imageUrl: findImageUrl(content),
+  };
+}
 
+/** Returns the URL of the first image in `content` that is not decorative. */
+export function findImageUrl({ format, source, baseUrl }: EntryContent): string | null {
+  const { open, close } = TAG_DELIMITERS[format];
+  let index = source.indexOf(`${open}img`);
+  for (let count = 0; index !== -1 && count < MAX_INSPECTED_IMAGES; count += 1) {
+    const closeIndex = source.indexOf(close, index);
+    if (closeIndex === -1) break;
+    const tag = decodeEntryContent({ format, baseUrl, source: source.slice(index, closeIndex) });
+    const imageUrl = readImageUrl(tag, baseUrl);
+    if (imageUrl) return imageUrl;
+    index = source.indexOf(`${open}img`, closeIndex);
+  }
+  return null;
+}
+
+/** Returns the start of the text, without tags, and its estimated share of the whole text. */
+function sampleText({ format, source, baseUrl }: EntryContent) {
+  const { open, close } = TAG_DELIMITERS[format];
   let sample = "";
   let sampledLength = 0;
   let textLength = 0;
-  let isHidden = false;
-  let imageUrl: string | null = null;
-  for (let index = 0; index < source.length;) {
+  let tag = "";
+  let index = 0;
+  for (let tagCount = 0; tagCount < MAX_SCANNED_TAGS; tagCount += 1) {
     const tagIndex = findTagStart(source, open, index);
-    if (!isHidden) textLength += tagIndex - index;
-    if (!isHidden && sample.length < SAMPLE_LENGTH && tagIndex > index) {
-      const end = Math.min(tagIndex, index + SAMPLE_LENGTH);
-      const html = readHtml(index, end);
-      // A cut can split an entity.
-      sample += end < tagIndex ? `${html.replace(/&[#\w]*$/, "")}…`.padEnd(SAMPLE_LENGTH) : html;
-      sample = sample.trimStart();
-      sampledLength += end - index;
+    const segment = source.slice(index, tagIndex);
+    const length = segment.trim().length;
+    if (sampledLength >= SAMPLE_LENGTH) {
+      textLength += length;
+    } else if (!HIDDEN_TAG_PATTERN.test(tag)) {
+      const part = length > SAMPLE_LENGTH ? cutBeforeEntity(segment, length) : segment;
+      sample += INLINE_TAG_PATTERN.test(tag) ? part : ` ${part}`;
+      sampledLength += Math.min(length, SAMPLE_LENGTH);
+      textLength += length;
     }
-
     const closeIndex = source.indexOf(close, tagIndex);
-    if (closeIndex === -1) break;
-    const tag = source.slice(tagIndex + open.length, closeIndex);
-    if (imageUrl === null && /^img\s/i.test(tag)) {
-      imageUrl = readImageUrl(readHtml(tagIndex, closeIndex), baseUrl);
-    }
-    isHidden = sample.length < SAMPLE_LENGTH && HIDDEN_TAG_PATTERN.test(tag);
-    if (sample.length < SAMPLE_LENGTH && !INLINE_TAG_PATTERN.test(tag)) {
-      sample = `${sample.trimEnd()} `;
-    }
-    index = closeIndex + close.length;
+    index = closeIndex === -1 ? source.length : closeIndex + close.length;
+    if (index === source.length || textLength >= MAX_SCANNED_TEXT_LENGTH) break;
+    tag = source.slice(tagIndex + open.length, closeIndex);
   }
+  return {
+    sample: decodeEntryContent({ format, baseUrl, source: sample }),
+    sampledShare: (sampledLength / textLength) * (index / source.length),
+  };
+}
 
-  const text = collapseWhitespace(decodeHTML(sample));
-  if (text === "") return { summary: null, wordCount: 0, imageUrl };
-  const wordCount = Math.round((text.split(" ").length * textLength) / sampledLength);
-  return { summary: truncateText(text, MAX_SUMMARY_LENGTH), wordCount, imageUrl };
+/** Keeps the whitespace and SAMPLE_LENGTH characters of `segment`, without splitting an entity. */
+function cutBeforeEntity(segment: string, trimmedLength: number): string {
+  const prefix = takePrefix(segment, segment.length - trimmedLength + SAMPLE_LENGTH);
+  const entityIndex = prefix.indexOf("&", prefix.length - MAX_ENTITY_LENGTH);
+  return entityIndex === -1 ? prefix : prefix.slice(0, entityIndex);
 }
 
 /** Returns the length of `source` when no tag follows. The "<" of "a < b" starts no tag. */

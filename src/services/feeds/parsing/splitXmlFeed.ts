@@ -30,7 +30,7 @@ const MAX_UNCLOSED_FIELDS = 20;
 
 /**
  * Cuts `xml` into the fields of the feed and of each entry, without parsing their contents.
- * fast-xml-parser cannot pause and accepts truncated documents, so it gets one entry at a time.
+ * fast-xml-parser cannot pause and accepts truncated documents, so it gets one field at a time.
  */
 export function* splitXmlFeed(xml: string): Steps<{ feed: XmlSection; entries: XmlSection[] }> {
   const root = findRootTag(xml);

@@ -33,6 +33,8 @@ const METADATA_FIELDS = new Set([
   ...["channel", "image", "icon", "logo", "language", "dc:language"],
 ]);
 
+const ATTRIBUTE_PATTERN = /\s*([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/y;
+
 const xmlParser = new XMLParser({
   preserveOrder: true,
   ignoreAttributes: false,
@@ -49,7 +51,8 @@ export function parseSection({ attributeText, fields }: XmlSection): XmlElement 
   const section = parseElement("section", attributeText, "");
   for (const { name, attributeText, innerXml } of fields) {
     if (MARKUP_FIELDS.has(name)) {
-      section.children.push({ ...parseElement(name, attributeText, ""), text: innerXml.trim() });
+      const attributes = parseAttributes(attributeText);
+      section.children.push({ name, attributes, text: innerXml.trim(), children: [] });
     } else if (METADATA_FIELDS.has(name)) {
       section.children.push(parseElement(name, attributeText, innerXml));
     }
@@ -58,14 +61,23 @@ export function parseSection({ attributeText, fields }: XmlSection): XmlElement 
 }
 
 function parseElement(name: string, attributeText: string, innerXml: string): XmlElement {
-  if (attributeText === "" && !innerXml.includes("<")) {
-    return { name, attributes: {}, text: innerXml, children: [] };
+  // Starting the parser for each element without children would double a feed's parse time.
+  if (!innerXml.includes("<")) {
+    return { name, attributes: parseAttributes(attributeText), text: innerXml, children: [] };
   }
   try {
     return convertNode(xmlParser.parse(`<${name}${attributeText}>${innerXml}</${name}>`)[0]);
   } catch (cause) {
     throw new AppError("feed_invalid", `element <${name}> is malformed`, {}, cause);
   }
+}
+
+function parseAttributes(text: string): XmlElement["attributes"] {
+  const attributes: XmlElement["attributes"] = {};
+  for (let match = ATTRIBUTE_PATTERN.exec(text); match; match = ATTRIBUTE_PATTERN.exec(text)) {
+    attributes[match[1] ?? ""] = match[2] ?? match[3];
+  }
+  return attributes;
 }
 
 function convertNode(node: OrderedNode): XmlElement {
