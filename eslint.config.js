@@ -25,7 +25,7 @@ const layerZones = LAYER_GROUPS.slice(1).map((layers, index) => ({
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**"];
 
 module.exports = defineConfig([
-  { ignores: ["**/dist/", "**/.expo/", "dev/public/sqlite/", "ios/", "android/", "coverage/"] },
+  { ignores: ["**/dist/", "**/.expo/", "ios/", "android/", "coverage/"] },
   expoConfig,
   {
     rules: {

@@ -18,6 +18,7 @@ export default defineConfig({
         test: {
           name: "e2e",
           include: ["test/e2e/**/*.test.ts"],
+          globalSetup: ["test/e2e/setUpPreview.ts"],
           fileParallelism: false,
           testTimeout: 180_000,
           hookTimeout: 600_000,

@@ -18,13 +18,13 @@ export function getPatchedListTag(table: ChangeTable) {
 }
 
 /** Wraps a service that reads data as an endpoint's `queryFn`. */
-export function createQueryFn<Result, Argument = void>(
+export function createQueryFn<Result, Argument>(
   readData: (dependencies: Dependencies, argument: Argument) => Promise<Result>,
 ) {
   return async (
     argument: Argument,
     api: { extra: unknown },
-  ): Promise<{ data: Result } | { error: QueryError }> => {
+  ): Promise<{ data: NoInfer<Result> } | { error: QueryError }> => {
     const dependencies = api.extra as Dependencies;
     try {
       return { data: await readData(dependencies, argument) };
@@ -41,7 +41,7 @@ export const baseApi = createApi({
   tagTypes: CHANGE_TABLES,
   keepUnusedDataFor: 0,
   endpoints: (build) => ({
-    openDatabase: build.query({
+    openDatabase: build.query<null, void>({
       queryFn: createQueryFn(({ database }) => database.open().then(() => null)),
     }),
   }),

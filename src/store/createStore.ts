@@ -19,9 +19,10 @@ export function createStore(dependencies: Dependencies) {
       store.dispatch(reportFailure("Couldn't save your settings. Check this phone's free space."));
     },
   };
+  const settingsReducer = persistReducer(persistConfig, settingsSlice.reducer);
   const store = configureStore({
     reducer: {
-      settings: persistReducer(persistConfig, settingsSlice.reducer),
+      settings: settingsReducer,
       session: sessionSlice.reducer,
       [baseApi.reducerPath]: baseApi.reducer,
     },

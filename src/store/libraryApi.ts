@@ -6,8 +6,16 @@ import { listItems } from "../services/items/listItems";
 import { searchItems } from "../services/search/searchItems";
 import { listTags } from "../services/tags/tags";
 import { listWatchers } from "../services/watchers/watchers";
+import type { ShareDraft } from "../types/capture";
+import type {
+  CollectionSuggestion,
+  CollectionWithCount,
+  ItemDetail,
+  TagWithCount,
+} from "../types/items";
 import type { LibraryCursor, LibraryPage, LibraryQuery } from "../types/library";
 import type { SearchCursor, SearchPage, SearchQuery } from "../types/search";
+import type { Watcher } from "../types/watchers";
 import { baseApi, createQueryFn, getPatchedListTag, getTableTag } from "./baseApi";
 
 export const libraryApi = baseApi.injectEndpoints({
@@ -26,27 +34,27 @@ export const libraryApi = baseApi.injectEndpoints({
       ),
       providesTags: [getTableTag("items")],
     }),
-    getItem: build.query({
+    getItem: build.query<ItemDetail | null, string>({
       queryFn: createQueryFn(getItemDetail),
       providesTags: (_item, _error, id) => [{ type: "items", id }, getTableTag("collections")],
     }),
-    listCollections: build.query({
+    listCollections: build.query<CollectionWithCount[], void>({
       queryFn: createQueryFn(listCollections),
       providesTags: [getTableTag("collections")],
     }),
-    listSuggestions: build.query({
+    listSuggestions: build.query<CollectionSuggestion[], void>({
       queryFn: createQueryFn(listSuggestions),
       providesTags: [getTableTag("collectionSuggestions"), getTableTag("collections")],
     }),
-    listTags: build.query({
+    listTags: build.query<TagWithCount[], void>({
       queryFn: createQueryFn(listTags),
       providesTags: [getTableTag("tags")],
     }),
-    listShareDrafts: build.query({
+    listShareDrafts: build.query<ShareDraft[], void>({
       queryFn: createQueryFn(listShareDrafts),
       providesTags: [getTableTag("shareDrafts")],
     }),
-    listWatchers: build.query({
+    listWatchers: build.query<Watcher[], void>({
       queryFn: createQueryFn(listWatchers),
       providesTags: [getTableTag("watchers")],
     }),

@@ -1,10 +1,11 @@
 import { unzipSync, zipSync } from "fflate";
 
-import type { ZipArchiver } from "../../src/types/adapters/files";
+import type { FileStore, ZipArchiver } from "../../src/types/adapters/files";
 import { AppError } from "../../src/types/errors";
-import type { NodeFileStore } from "./createNodeFileStore";
 
-export function createNodeZipArchiver(fileStore: NodeFileStore): ZipArchiver {
+export type ListableFileStore = FileStore & { listAllFiles: (directory: string) => string[] };
+
+export function createNodeZipArchiver(fileStore: ListableFileStore): ZipArchiver {
   async function readEntries(archivePath: string) {
     const bytes = await fileStore.readBytes(archivePath);
     try {

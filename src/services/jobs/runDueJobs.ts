@@ -1,4 +1,6 @@
 import type { Dependencies } from "../../types/dependencies";
+import { pruneFeedArticles } from "../feeds/pruneFeedArticles";
+import { refreshDueFeeds } from "../feeds/refreshFeeds";
 import { cleanUpFiles } from "../files/cleanUpFiles";
 import { processPendingLinks } from "../links/processPendingLinks";
 import { checkDueWatchers } from "../watchers/checkWatcher";
@@ -6,7 +8,9 @@ import { checkDueWatchers } from "../watchers/checkWatcher";
 type Job = (dependencies: Dependencies, signal?: AbortSignal) => Promise<unknown>;
 
 export type JobOptions = { trigger: "foreground" | "background"; signal?: AbortSignal };
-export type JobFailure = { jobName: string; error: unknown };
+
+/** `title` names the job in the user's words. */
+export type JobFailure = { title: string; error: unknown };
 
 /** Performs everything that is overdue. A failed job is logged and returned, and stops no other. */
 export async function runDueJobs(
@@ -18,25 +22,29 @@ export async function runDueJobs(
     trigger === "foreground" ||
     (await dependencies.settingsReader.readSettings()).isBackgroundRefreshEnabled;
 
-  async function runJob(jobName: string, job: Job) {
+  async function runJob(title: string, job: Job) {
     if (signal?.aborted) return;
     try {
       await job(dependencies, signal);
     } catch (error) {
-      dependencies.logger.logWarning(`job ${jobName} failed`, error);
-      failures.push({ jobName, error });
+      dependencies.logger.logWarning(`job "${title}" failed`, error);
+      failures.push({ title, error });
     }
   }
 
   async function runScheduledJobs() {
     if (isNetworkAllowed) {
-      await Promise.all([runJob("watchers", checkDueWatchers)]);
+      await Promise.all([
+        runJob("Refreshing feeds", refreshDueFeeds),
+        runJob("Checking watchers", checkDueWatchers),
+      ]);
     }
-    await runJob("cleanup", cleanUpFiles);
+    await runJob("Removing old feed articles", pruneFeedArticles);
+    await runJob("Removing temporary files", cleanUpFiles);
   }
 
   async function runLinkJob() {
-    if (isNetworkAllowed) await runJob("links", processPendingLinks);
+    if (isNetworkAllowed) await runJob("Saving pages", processPendingLinks);
   }
 
   // The link queue serializes its own work; under jobMutex, a large import would delay every feed.
