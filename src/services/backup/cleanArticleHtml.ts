@@ -21,8 +21,8 @@ function createUnknownTagPattern(itemId: string): RegExp {
   const source = String.raw` src="(?:https?://[^"<]*|${getItemDirectory(itemId)}/\w[\w.-]*)"`;
   const knownTags = [
     `/${tagName}`,
-    `a(?:${LINK_ATTRIBUTE})?(?:${attribute})*`,
-    `img${source}(?:${attribute})*`,
+    `a(?:${LINK_ATTRIBUTE}|${attribute})*`,
+    `img(?:${source}|${attribute})*`,
     `${tagName}(?:${attribute})*`,
   ];
   return new RegExp(`<(?!(?:${knownTags.join("|")})>)`);

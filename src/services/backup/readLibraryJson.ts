@@ -61,6 +61,7 @@ export async function readLibraryJson(
       openEntity = openingLines.get(line);
       envelopeJson += `${line}\n`;
     }
+    if (openEntity) await emitRecords(openEntity, values);
     const bufferedLength = envelopeJson.length + chunk.pendingLength;
     assertFileSize(LIBRARY_FILE_NAME, bufferedLength, MAX_BUFFERED_LENGTH);
   }
