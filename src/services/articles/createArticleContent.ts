@@ -2,7 +2,6 @@ import type { ArticleContent } from "../../types/articles";
 import { createFigures } from "./cleanup/createFigures";
 import { normalizeImages } from "./cleanup/normalizeImages";
 import { convertToBlocks } from "./content/convertToBlocks";
-import { indexLinkTargets } from "./content/links";
 import { serializeContent } from "./content/serializeContent";
 import { parseDocument } from "./parseDocument";
 
@@ -11,6 +10,5 @@ export function createArticleContent(html: string, baseUrl: string): ArticleCont
   const { body } = parseDocument(html, baseUrl);
   normalizeImages(body);
   createFigures(body);
-  const blocks = convertToBlocks(body, { baseUrl, getTargetId: indexLinkTargets(body, baseUrl) });
-  return serializeContent(blocks, baseUrl);
+  return serializeContent(convertToBlocks(body, baseUrl), baseUrl);
 }

@@ -21,12 +21,14 @@ export function getTagName(element: Element): string {
   return element.localName.toLowerCase();
 }
 
-/** Returns the words of the class, id and itemprop: "post-shareBar" gives "post share bar". */
+/**
+ * Returns the words of the class, id and itemprop: "post-shareBar" gives "post share bar". A
+ * generated name such as "e1ad" or "kAdPq" stays one word.
+ */
 export function getNameWords(element: Element): string {
   const className = element.getAttributeNode("class")?.value ?? "";
   return `${className} ${element.id} ${element.getAttribute("itemprop") ?? ""}`
-    .replace(/([a-z])([A-Z])/g, "$1 $2")
-    .replace(/[-_\d]+/g, " ")
+    .replace(/([a-z]{3})(?=[A-Z][a-z]{2})|[-_]+/g, "$1 ")
     .toLowerCase();
 }
 
@@ -42,6 +44,19 @@ export function visitElements(root: Element, visit: (element: Element) => void):
     if (element.parentNode === root) visitElements(element, visit);
     element = nextElement;
   }
+}
+
+/** Returns the descendants of `root` that match, several times faster than querySelectorAll. */
+export function findElements(root: Element, isMatch: (element: Element) => boolean): Element[] {
+  const elements: Element[] = [];
+  visitElements(root, (element) => {
+    if (isMatch(element)) elements.push(element);
+  });
+  return elements;
+}
+
+export function findByTagNames(root: Element, tagNames: Set<string>): Element[] {
+  return findElements(root, (element) => tagNames.has(element.localName));
 }
 
 /** Replaces `element` with a `tagName` element that has its children and none of its attributes. */

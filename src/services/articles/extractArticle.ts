@@ -1,5 +1,3 @@
-import { Readability } from "@mozilla/readability";
-
 import type { ArticleContent } from "../../types/articles";
 import { attachCaptions } from "./cleanup/attachCaptions";
 import { createFigures } from "./cleanup/createFigures";
@@ -9,21 +7,12 @@ import { protectContent, unwrapContent } from "./cleanup/protectContent";
 import { removeBoilerplate } from "./cleanup/removeBoilerplate";
 import { removePageChrome } from "./cleanup/removePageChrome";
 import { convertToBlocks } from "./content/convertToBlocks";
-import { PLAYER_URL_PATTERN } from "./content/embeds";
-import { getBaseUrl, indexLinkTargets } from "./content/links";
+import { getBaseUrl } from "./content/links";
 import { serializeContent } from "./content/serializeContent";
-import { isElement } from "./elements";
 import { isAccessNotice } from "./isAccessNotice";
+import { type ContentMetadata, selectContent } from "./selectContent";
 
-/** The content, with the metadata as Readability found it. */
-export type Article = ArticleContent & {
-  title: string;
-  byline?: string | null;
-  excerpt?: string | null;
-  siteName?: string | null;
-  publishedTime?: string | null;
-  dir?: string | null;
-};
+export type Article = ArticleContent & ContentMetadata;
 
 /**
  * Returns the main content of `document`, or null if it has none or is only a cookie or JavaScript
@@ -33,7 +22,7 @@ export function extractArticle(document: Document, url: string): Article | null 
   const { body } = document;
   const baseUrl = getBaseUrl(document, url);
   // linkedom gives Readability this attribute as the base URL without resolving it.
-  document.querySelector("base")?.setAttribute("href", baseUrl);
+  document.head.querySelector("base")?.setAttribute("href", baseUrl);
 
   const footnotes = collectFootnotes(body, baseUrl);
   protectContent(body);
@@ -42,26 +31,16 @@ export function extractArticle(document: Document, url: string): Article | null 
   createFigures(body);
   unwrapContent(body);
 
-  const result = new Readability(document, {
-    allowedVideoRegex: PLAYER_URL_PATTERN,
-    keepClasses: true,
-    serializer: (node) => node,
-  }).parse();
-  if (!result?.content || !isElement(result.content)) return null;
-  const { content, byline = null, excerpt, siteName, publishedTime, dir } = result;
-  const title = result.title ?? "";
+  const selection = selectContent(document);
+  if (!selection) return null;
+  const { content, metadata } = selection;
 
   restoreFootnotes(content, footnotes, baseUrl);
-  const blocks = convertToBlocks(content, {
-    baseUrl,
-    getTargetId: indexLinkTargets(content, baseUrl),
-  });
-  const keptBlocks = removeBoilerplate(attachCaptions(blocks), {
+  const blocks = removeBoilerplate(attachCaptions(convertToBlocks(content, baseUrl)), {
     pageUrl: baseUrl,
-    title,
-    author: byline,
+    title: metadata.title,
+    author: metadata.byline ?? null,
   });
-  const article = serializeContent(keptBlocks, baseUrl);
-  if (article.html === "" || isAccessNotice(article.text)) return null;
-  return { ...article, title, byline, excerpt, siteName, publishedTime, dir };
+  const article = serializeContent(blocks, baseUrl);
+  return article.html === "" || isAccessNotice(article.text) ? null : { ...article, ...metadata };
 }

@@ -5,6 +5,7 @@ import { parseDate } from "../parseDate";
 import { truncateText } from "../text";
 import { getBaseUrl } from "./content/links";
 import { extractArticle } from "./extractArticle";
+import { parseAuthorName } from "./findByline";
 import { hasAccessDemand } from "./isAccessNotice";
 import { cleanText, readMetadata } from "./readMetadata";
 import { parseDocument } from "./parseDocument";
@@ -15,7 +16,7 @@ const MIN_VIDEO_ARTICLE_WORDS = 50;
 /** With fewer words and no sentence, the text beside a notice is only the site's header. */
 const MIN_UNPUNCTUATED_WORDS = 20;
 const MAX_TITLE_LENGTH = 500;
-const MAX_NAME_LENGTH = 200;
+const MAX_SITE_NAME_LENGTH = 200;
 
 /** Returns the metadata and the article of the page `html` from `url`. Throws page_too_complex. */
 export function extractPage(html: string, url: string): ExtractedPage {
@@ -36,13 +37,13 @@ export function extractPage(html: string, url: string): ExtractedPage {
   const title =
     cleanText(article?.title) ?? metadata.title ?? (isBlocked ? null : cleanText(document.title));
   const excerpt = cleanText(article?.excerpt) ?? metadata.excerpt;
-  const author = (cleanText(article?.byline) ?? metadata.author)?.replace(/^by:? /i, "");
+  const author = [cleanText(article?.byline), metadata.author].map(parseAuthorName).find(Boolean);
   return {
     ...metadata,
     title: title && truncateText(removeSiteName(title, siteName, url), MAX_TITLE_LENGTH),
     excerpt: excerpt && truncateText(excerpt, MAX_EXCERPT_LENGTH),
-    author: author ? truncateText(author, MAX_NAME_LENGTH) : null,
-    siteName: siteName && truncateText(siteName, MAX_NAME_LENGTH),
+    author: author ?? null,
+    siteName: siteName && truncateText(siteName, MAX_SITE_NAME_LENGTH),
     publishedAt: parseDate(article?.publishedTime ?? "") ?? metadata.publishedAt,
     direction: detectDirection(article?.text ?? title ?? "", article?.dir ?? declaredDirection),
     article: article && { html: article.html, text, wordCount },

@@ -6,15 +6,20 @@ import { type Attributes, parseHtml } from "./parseHtml";
 const EMPTY_PAGE = "<!doctype html><html><head></head><body></body></html>";
 const HEAD_TAGS = createNameSet("base link meta title");
 const OMITTED_TAGS = createNameSet("script style svg template");
-const TAGS_WITH_ALL_ATTRIBUTES = createNameSet(`
-  amp-img amp-youtube audio embed iframe img link lite-youtube meta object script source video`);
+/** Whitespace directly inside these is never displayed. */
+const STRUCTURE_TAGS = createNameSet("dl nav ol picture select table tbody thead tr ul");
 const KEPT_ATTRIBUTES = createNameSet(`
-  aria-hidden aria-modal class colspan content datetime dir display hidden href id itemprop lang
-  mathvariant name rel reversed role rowspan start style type value xml:lang`);
+  alt aria-hidden aria-modal class colspan content data data-src datetime dir display height hidden
+  href http-equiv id itemprop lang mathvariant name property rel reversed role rowspan src srcset
+  start style type value width xml:lang`);
+/** Lazy loaders keep an image's URL in attributes of their own naming. */
+const TAGS_WITH_ALL_ATTRIBUTES = createNameSet("img link source");
+/** Longer values are inline data, and linkedom overflows the stack on a very long class list. */
+const MAX_VALUE_LENGTH = 10_000;
 
 /**
- * Returns the page as a linkedom document that always has `head` and `body`. Nodes are costly
- * to create, so it omits comments, style sheets, inline SVG, scripts other than JSON-LD, and
+ * Returns the page as a linkedom document that always has `head` and `body`. Nodes are costly to
+ * create, so it omits comments, style sheets, inline SVG, scripts other than JSON-LD, and
  * attributes that extraction never reads. Throws page_too_complex.
  *
  * linkedom's own tree builder cannot stop at a limit, keeps the case of attribute names and does
@@ -23,7 +28,7 @@ const KEPT_ATTRIBUTES = createNameSet(`
 export function parseDocument(html: string, url: string): Document {
   const { document } = parseHTML(EMPTY_PAGE, { location: { href: url } });
   const { documentElement, head, body } = document;
-  // The stack holds null for an omitted element.
+  // Null stands for an omitted element.
   const ancestors: (Element | null)[] = [];
   let parent: Element | null = body;
 
@@ -48,7 +53,9 @@ export function parseDocument(html: string, url: string): Document {
       parent = ancestors.pop() ?? null;
     },
     addText(text) {
-      parent?.appendChild(document.createTextNode(text));
+      if (!parent || (STRUCTURE_TAGS.has(parent.localName) && text.trim() === "")) return;
+      const data = parent.localName === "title" ? text.slice(0, MAX_VALUE_LENGTH) : text;
+      parent.appendChild(document.createTextNode(data));
     },
   });
   return document;
@@ -61,7 +68,7 @@ function isJsonLd(tagName: string, attributes: Attributes): boolean {
 function addAttributes(element: Element, attributes: Attributes): void {
   const keepsAll = TAGS_WITH_ALL_ATTRIBUTES.has(element.localName);
   attributes.forEach((value, name) => {
-    if (!keepsAll && !KEPT_ATTRIBUTES.has(name)) return;
+    if (value.length > MAX_VALUE_LENGTH || !(keepsAll || KEPT_ATTRIBUTES.has(name))) return;
     // Unlike setAttribute, this does not build a class list for every element.
     const attribute = element.ownerDocument.createAttribute(name);
     attribute.value = value;

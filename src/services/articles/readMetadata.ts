@@ -4,6 +4,7 @@ import type { ExtractedPage } from "../../types/articles";
 import { resolveWebUrl } from "../links/webUrls";
 import { parseDate } from "../parseDate";
 import { collapseWhitespace } from "../text";
+import { findByline } from "./findByline";
 
 const THUMBNAIL_KEYS = [
   "og:image",
@@ -26,13 +27,6 @@ const DATE_KEYS = [
   "pubdate",
   "date",
 ];
-const BYLINE_SELECTORS = [
-  "[itemprop~=author] [itemprop~=name]",
-  "a[rel~=author], [class*=author-name]",
-  "[itemprop~=author], .author",
-  "[class*=byline i]",
-];
-const MAX_BYLINE_LENGTH = 100;
 
 export type PageMetadata = Omit<ExtractedPage, "article" | "direction">;
 
@@ -46,10 +40,7 @@ export function readMetadata(document: Document, baseUrl: string): PageMetadata 
   const thumbnailUrl = listValues(THUMBNAIL_KEYS)
     .map((source) => resolveWebUrl(source, baseUrl))
     .find(Boolean);
-  const dateTexts = [
-    ...listValues(DATE_KEYS),
-    document.querySelector("time[itemprop~=datePublished], article time")?.getAttribute("datetime"),
-  ];
+  const dateTexts = [...listValues(DATE_KEYS), findPublicationTime(document.body)];
   const language =
     documentElement.getAttribute("lang") ||
     documentElement.getAttribute("xml:lang") ||
@@ -59,7 +50,7 @@ export function readMetadata(document: Document, baseUrl: string): PageMetadata 
   return {
     title: findText("og:title", "twitter:title"),
     excerpt: findText("og:description", "description", "twitter:description"),
-    author: findText("author", "citation_author") ?? findByline(document),
+    author: findText("author", "citation_author") ?? findByline(document.body),
     siteName: findText("og:site_name", "application-name"),
     publishedAt: dateTexts.map((text) => parseDate(text ?? "")).find(Boolean) ?? null,
     language:
@@ -78,7 +69,9 @@ export function cleanText(text: string | null | undefined): string | null {
 /** Returns the first value of each `meta` and `link`, keyed by its lowercase name. */
 function readDeclarations(document: Document): Map<string, string> {
   const declarations = new Map<string, string>();
-  for (const element of document.querySelectorAll("meta, link")) {
+  for (const element of document.head.querySelectorAll(
+    "meta, link[rel=image_src], link[itemprop]",
+  )) {
     const value = (element.getAttribute("content") ?? element.getAttribute("href"))?.trim();
     for (const attributeName of ["property", "name", "itemprop", "http-equiv", "rel"]) {
       const key = element.getAttribute(attributeName)?.trim().toLowerCase();
@@ -88,10 +81,8 @@ function readDeclarations(document: Document): Map<string, string> {
   return declarations;
 }
 
-function findByline(document: Document): string | null {
-  for (const selector of BYLINE_SELECTORS) {
-    const text = cleanText(document.body.querySelector(selector)?.textContent);
-    if (text && text.length <= MAX_BYLINE_LENGTH) return text;
-  }
-  return null;
+function findPublicationTime(body: Element): string | null | undefined {
+  return [...body.getElementsByTagName("time")]
+    .find((time) => time.matches("[itemprop~=datePublished], [pubdate], article time"))
+    ?.getAttribute("datetime");
 }

@@ -1,9 +1,11 @@
-import { createNameSet, getNameWords, isText, replaceTag } from "../elements";
+import { EMBED_TAGS } from "../content/embeds";
+import { createNameSet, findByTagNames, getNameWords, isText, replaceTag } from "../elements";
 import { type GetTextSize, measureText } from "../measureText";
 
 const BLOCK_WRAPPER_TAGS = createNameSet("center div dl figure p section");
 const WRAPPER_TAGS = new Set([...BLOCK_WRAPPER_TAGS, ...createNameSet("a b dt em i span strong")]);
 const CAPTION_NAME_PATTERN = /caption|credit|\b(?:cutline|copyright|legend[ae]?|attribution)\b/;
+const IMAGE_URL_PATTERN = /\.(?:jpe?g|png|gif|webp)\b/i;
 const MAX_CAPTION_LENGTH = 700;
 
 type Figure = { wrapper: Element; captions: Element[] };
@@ -32,18 +34,28 @@ export function createFigures(root: Element): void {
 
   for (const image of root.getElementsByTagName("img")) {
     const figure = findFigure(image);
-    if (!figure) continue;
-    const element = root.ownerDocument.createElement("figure");
-    figure.wrapper.replaceWith(element);
-    element.append(image, ...figure.captions.map((caption) => replaceTag(caption, "figcaption")));
+    if (figure) replaceWithFigure(image, figure);
   }
+}
+
+function replaceWithFigure(image: Element, { wrapper, captions }: Figure): void {
+  const figure = image.ownerDocument.createElement("figure");
+  const linkUrl = image.closest("a")?.getAttribute("href");
+  const isTeaser = linkUrl && !IMAGE_URL_PATTERN.test(linkUrl) && captions.length === 0;
+  wrapper.replaceWith(figure);
+  // Readability drops a block with far more images than paragraphs, which is right only for teasers.
+  const imageParent = isTeaser
+    ? figure
+    : figure.appendChild(image.ownerDocument.createElement("p"));
+  imageParent.append(image);
+  figure.append(...captions.map((caption) => replaceTag(caption, "figcaption")));
 }
 
 /** Returns the elements that contain more than one image or player. */
 function findSharedWrappers(root: Element): Set<Element> {
   const wrappers = new Set<Element>();
   const sharedWrappers = new Set<Element>();
-  for (const media of root.querySelectorAll("img, iframe, video, audio, embed, object")) {
+  for (const media of findByTagNames(root, new Set(["img", ...EMBED_TAGS]))) {
     let wrapper = media.parentElement;
     for (; wrapper && !sharedWrappers.has(wrapper); wrapper = wrapper.parentElement) {
       (wrappers.has(wrapper) ? sharedWrappers : wrappers).add(wrapper);

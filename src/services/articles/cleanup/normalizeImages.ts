@@ -1,5 +1,6 @@
-import { getNameWords } from "../elements";
+import { createNameSet, findElements, getNameWords } from "../elements";
 
+const IMAGE_TAGS = createNameSet("amp-img img picture");
 const LAZY_SOURCE_ATTRIBUTE_PATTERN =
   /^data-(?:[\w-]+-)?(?:src|original|lazy|lazyload|url|image|img)$/;
 const SRCSET_ATTRIBUTE_PATTERN = /srcset$/;
@@ -18,24 +19,46 @@ const TARGET_DENSITY = 2;
  * real image. Removes placeholders and tracking pixels, and turns emoji images into text.
  */
 export function normalizeImages(root: Element): void {
-  for (const noscript of root.querySelectorAll("noscript")) unwrapFallbackImage(noscript);
-  for (const element of root.querySelectorAll("picture, amp-img, img")) {
+  for (const noscript of root.getElementsByTagName("noscript")) unwrapFallbackImage(noscript);
+  for (const element of findElements(root, isImage)) {
     element.replaceWith(...createReplacement(element));
   }
+}
+
+function isImage(element: Element): boolean {
+  if (IMAGE_TAGS.has(element.localName)) return true;
+  // A script replaces such a div with an image.
+  return element.hasAttribute("data-src") && element.matches("figure div:empty");
 }
 
 /** A lazy loader puts the real image in a `noscript` next to its placeholder. */
 function unwrapFallbackImage(noscript: Element): void {
   const fallback = findSoleImage(noscript);
   if (!fallback || isTrackingPixel(fallback)) return;
-  const placeholder = [noscript.previousElementSibling, noscript.nextElementSibling].find(
-    (sibling) => sibling && sibling.localName !== "noscript" && findSoleImage(sibling),
-  );
+  const placeholders = findPlaceholders(noscript, fallback);
   // Analytics scripts also use noscript images, which have no description.
-  if (!placeholder && !fallback.getAttribute("alt") && !noscript.closest("figure")) return;
-  placeholder?.remove();
+  const isContent =
+    placeholders.length > 0 || fallback.getAttribute("alt") || noscript.closest("figure");
+  if (!isContent) return;
+  for (const placeholder of placeholders) placeholder.remove();
   noscript.before(fallback);
   noscript.replaceChildren();
+}
+
+function findPlaceholders(noscript: Element, fallback: Element): Element[] {
+  const [beforePrevious, previous, next] = [
+    noscript.previousElementSibling?.previousElementSibling,
+    noscript.previousElementSibling,
+    noscript.nextElementSibling,
+  ].map((sibling) => (sibling && sibling.localName !== "noscript" ? findSoleImage(sibling) : null));
+  if (!previous) return next ? [next] : [];
+  // A blurred preview of the same file may come first.
+  const hasPreview = beforePrevious && getFileName(beforePrevious) === getFileName(fallback);
+  return hasPreview ? [beforePrevious, previous] : [previous];
+}
+
+function getFileName(image: Element): string | undefined {
+  return image.getAttribute("src")?.split("?")[0]?.split("/").at(-1);
 }
 
 function findSoleImage(element: Element): Element | null {

@@ -1,10 +1,13 @@
 import { getPreformattedText } from "../content/preformatted";
-import { HEADING_TAGS, replaceTag } from "../elements";
+import { createNameSet, getNameWords, HEADING_TAGS, replaceTag, visitElements } from "../elements";
 import { measureText } from "../measureText";
+
+const UNWRAPPED_TAGS = createNameSet("blockquote h2 h3 h4 iframe pre table video");
+const MAX_WRAPPER_CHILDREN = 5;
 
 /** Rewrites content that would otherwise be mistaken for page chrome by its tag, class or id. */
 export function protectContent(body: Element): void {
-  for (const element of body.querySelectorAll("pre, button, footer, h2, h3, h4, h5, h6")) {
+  visitElements(body, (element) => {
     const { localName, parentElement } = element;
     if (HEADING_TAGS.has(localName)) {
       protectHeading(element);
@@ -17,8 +20,11 @@ export function protectContent(body: Element): void {
       replaceTag(element, "p");
     } else if (localName === "button" && isZoomButton(element)) {
       replaceTag(element, "span");
+    } else if (parentElement?.localName === "p" && getNameWords(element).includes("dateline")) {
+      // Readability takes the place name that opens a news report for a byline, and removes it.
+      element.removeAttribute("class");
     }
-  }
+  });
 }
 
 function isZoomButton(button: Element): boolean {
@@ -33,7 +39,7 @@ function protectHeading(heading: Element): void {
   }
   if (/header/i.test(heading.className)) heading.removeAttribute("class");
   const section = heading.parentElement;
-  if (!section || !isNamedAfterHeading(section)) return;
+  if (!section || heading.previousElementSibling || !isNamedAfterHeading(section)) return;
   const neighbors = [
     section.previousElementSibling,
     section.nextElementSibling,
@@ -67,15 +73,14 @@ function moveIdToName(element: Element): void {
  */
 export function unwrapContent(body: Element): void {
   const getSize = measureText(body);
-  for (const element of body.querySelectorAll(
-    "pre, table, blockquote, iframe, video, h2, h3, h4",
-  )) {
-    const { textLength } = getSize(element);
-    if (element.localName === "table" && element.getElementsByTagName("p").length > 0) continue;
-    let wrapper = element.parentElement;
-    while (wrapper?.localName === "div" && getSize(wrapper).textLength === textLength) {
-      wrapper.replaceWith(...wrapper.children);
-      wrapper = element.parentElement;
-    }
+  for (const wrapper of [...body.getElementsByTagName("div")].reverse()) {
+    const children = [...wrapper.children];
+    const holdsOnlyContent = children.some(
+      (child) =>
+        UNWRAPPED_TAGS.has(child.localName) &&
+        getSize(child).textLength === getSize(wrapper).textLength,
+    );
+    if (holdsOnlyContent && children.length <= MAX_WRAPPER_CHILDREN)
+      wrapper.replaceWith(...children);
   }
 }

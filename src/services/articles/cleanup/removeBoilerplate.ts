@@ -20,7 +20,7 @@ const SENTENCE_END_PATTERN = /[.!?。！？؟]["'”’)」]?$/;
 const MAX_LABEL_LENGTH = 60;
 const MAX_BYLINE_LENGTH = 100;
 const MAX_PROMOTION_LENGTH = 300;
-const MIN_LINK_BLOCK_SHARE = 0.85;
+const MIN_LINK_BLOCK_SHARE = 0.8;
 /** When link-only blocks are this much of the text, they are the article. */
 const MIN_LINK_LIST_SHARE = 0.35;
 

@@ -1,21 +1,23 @@
-import { createNameSet, getNameWords, isText, visitElements } from "../elements";
+import { INLINE_TAGS } from "../content/sanitizeTree";
+import { createNameSet, findElements, getNameWords, isText, visitElements } from "../elements";
 import { getProseLength, type GetTextSize, measureText } from "../measureText";
 
 const CHROME_TAGS = createNameSet(`
   aside button canvas dialog footer input nav select style svg template textarea`);
+const LANDMARK_TAGS = createNameSet("h1 main");
 const CHROME_ROLES = createNameSet(`
   alertdialog banner complementary contentinfo dialog menu menubar navigation search toolbar
   tooltip`);
 
 /** Names of elements that are never content, even inside a sentence or on a very short page. */
 const OVERLAY_NAME_PATTERN = createWordPattern([
-  "sr only|screen reader|visually ?hidden|off screen|skip link|editsection",
+  "sr only|screen reader|visually ?hidden|off screen|skip link|editsection|avatar",
   "cookies? ?(?:banner|bar|consent|law|notice|popup|wall)|consent|gdpr",
 ]);
 
 const BOX_NAME_PATTERN = createWordPattern([
   // Navigation and controls
-  "nav|navbar|navbox|navigation|menu|breadcrumbs?|pagination|pager|toolbar|modal|popup|noprint",
+  "nav|navbar|navbox|navigation|menu|breadcrumbs?|pagination|pager|toolbar|modal|noprint",
   // Promotion
   "newsletters?|subscribe|sign ?up|promo|cta|ads?|advert|advertisement|advertising|sponsored",
   "related|recommended|recommendations?|recirc|trending|popular|read (?:more|next|also)",
@@ -29,11 +31,13 @@ const BOX_NAME_PATTERN = createWordPattern([
 const HIDDEN_STYLE_PATTERN = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 /** Inside these, a name such as "author" describes the content. */
 const CONTENT_TAGS = createNameSet("blockquote code figcaption h1 h2 h3 h4 h5 h6 pre table");
+const CONTENT_PART_TAGS = createNameSet("code img td th");
+const WORD_PATTERN = /[^\s|•·/–—-]/;
 
 /** An element with more prose than either limit may be the article, whatever its markup says. */
 const MAX_CHROME_PROSE_SHARE = 0.4;
 const MAX_CHROME_PROSE_LENGTH = 1000;
-const MIN_SENTENCE_LENGTH = 80;
+const MIN_HOVER_CARD_LENGTH = 80;
 
 /** Removes navigation, controls, hidden elements and the boxes around and inside an article. */
 export function removePageChrome(body: Element): void {
@@ -57,7 +61,7 @@ export function removePageChrome(body: Element): void {
     if (
       hasChromeMarkup(element) ||
       OVERLAY_NAME_PATTERN.test(nameWords) ||
-      (isBox && !isPartOfContent(element, getSize)) ||
+      (isBox && !isPartOfContent(element)) ||
       isHoverCard(element, getSize)
     ) {
       element.remove();
@@ -71,13 +75,17 @@ function createWordPattern(alternatives: string[]): RegExp {
 
 function findLandmarkWrappers(body: Element): Set<Element> {
   const wrappers = new Set<Element>();
-  for (const landmark of body.querySelectorAll("h1, main, [itemprop=articleBody]")) {
+  for (const landmark of findElements(body, isLandmark)) {
     let element: Element | null = landmark;
     for (; element && !wrappers.has(element); element = element.parentElement) {
       wrappers.add(element);
     }
   }
   return wrappers;
+}
+
+function isLandmark(element: Element): boolean {
+  return LANDMARK_TAGS.has(element.localName) || element.getAttribute("itemprop") === "articleBody";
 }
 
 function hasChromeMarkup(element: Element): boolean {
@@ -90,17 +98,18 @@ function hasChromeMarkup(element: Element): boolean {
   );
 }
 
-function isPartOfContent(element: Element, getSize: GetTextSize): boolean {
+function isPartOfContent(element: Element): boolean {
   const { parentElement, previousSibling, nextSibling } = element;
   const isInSentence =
-    element.localName !== "div" &&
-    [previousSibling, nextSibling].some((node) => node && isText(node) && node.data.trim()) &&
-    getProseLength(getSize(parentElement ?? element)) >= MIN_SENTENCE_LENGTH;
+    INLINE_TAGS.has(element.localName) &&
+    [previousSibling, nextSibling].some(
+      (node) => node && isText(node) && WORD_PATTERN.test(node.data),
+    );
   const nearAncestors = [parentElement, parentElement?.parentElement];
   return (
     isInSentence ||
-    element.localName === "td" ||
-    element.localName === "th" ||
+    (element.getElementsByTagName("img").length > 0 && element.closest("figure") !== null) ||
+    CONTENT_PART_TAGS.has(element.localName) ||
     nearAncestors.some((ancestor) => ancestor && CONTENT_TAGS.has(ancestor.localName))
   );
 }
@@ -110,7 +119,7 @@ function isHoverCard(element: Element, getSize: GetTextSize): boolean {
   if (element.localName !== "span") return false;
   const size = getSize(element);
   return (
-    size.linkLength >= MIN_SENTENCE_LENGTH &&
+    size.linkLength >= MIN_HOVER_CARD_LENGTH &&
     getProseLength(size) === 0 &&
     [...element.children].filter((child) => child.localName === "a").length > 2
   );

@@ -4,9 +4,11 @@ import { resolveWebUrl } from "../../links/webUrls";
 import { createNameSet, getTagName, HEADING_TAGS, isElement, isText } from "../elements";
 import { groupCompactly, groupIntoBlocks, wrapInlineNodes } from "./blocks";
 import { EMBED_TAGS, getEmbedLink } from "./embeds";
+import { indexLinkTargets } from "./links";
 import {
   createElement,
   createText,
+  getPlainText,
   getPropertyName,
   hasContent,
   type HastElement,
@@ -46,8 +48,9 @@ type Context = {
  * Converts the children of `root` to a flat list of validly nested blocks, without layout
  * wrappers. The result is not yet sanitized.
  */
-export function convertToBlocks(root: Element, context: Context): HastElement[] {
-  return groupIntoBlocks(convertChildren(root, context));
+export function convertToBlocks(root: Element, baseUrl: string): HastElement[] {
+  const getTargetId = indexLinkTargets(root, baseUrl);
+  return groupIntoBlocks(convertChildren(root, { baseUrl, getTargetId }));
 }
 
 function convertChildren(parent: Element, context: Context): HastNode[] {
@@ -115,7 +118,7 @@ function createNodes(tagName: string, children: HastNode[], properties: Properti
 
 function arrangeChildren(tagName: string, children: HastNode[]): HastNode[] {
   const partTags = PART_TAGS.get(tagName);
-  if (tagName === "figure") return children;
+  if (tagName === "figure") return children.flatMap(unwrapImageParagraph);
   if (!partTags) return groupCompactly(children);
   return groupIntoBlocks(children).map((block) =>
     partTags.includes(block.tagName)
@@ -124,8 +127,14 @@ function arrangeChildren(tagName: string, children: HastNode[]): HastNode[] {
   );
 }
 
+function unwrapImageParagraph(node: HastNode): HastNode[] {
+  const isParagraph = node.type === "element" && node.tagName === "p";
+  return isParagraph && getPlainText([node]) === "" ? node.children : [node];
+}
+
 function isLayoutTable(table: Element): boolean {
-  if (table.getElementsByTagName("th").length > 0) return false;
+  const firstIndicator = table.querySelector("th, table");
+  if (firstIndicator) return firstIndicator.localName === "table";
   const cells = [...table.getElementsByTagName("td")];
   return (
     table.getAttribute("role") === "presentation" ||

@@ -40,6 +40,7 @@ function createSchema(imageSources: (RegExp | string)[]): Schema {
       li: [allowInteger("value")],
       math: [["display", "block"]],
       mi: [["mathvariant", "normal"]],
+      mspace: [["width", /^[\d.]+em$/]],
       ol: [allowInteger("start"), "reversed", ["type", "a", "A", "i", "I"]],
       td: cellAttributes,
       th: cellAttributes,
