@@ -13,7 +13,7 @@ const OPML_HEADER_LENGTH = 4096;
 // Exporters leave "&", "<" and quotes unescaped in titles, which XML parsers reject or misread.
 // A value therefore ends only at a quote that precedes another attribute or the end of the tag.
 const ATTRIBUTE_PATTERN =
-  /\s*([\w:.-]+)\s*=\s*(["'])([^]{0,10000}?)\2(?=\s*(?:[\w:.-]+\s*=|\/?>))/y;
+  /\s*([\w:.-]+)\s*=\s*(?:(["'])((?:(?!<outline)[^])*?)\2(?=\s*(?:[\w:.-]+\s*=|\/?>))|(\w+))/y;
 const TAG_END_PATTERN = /[^<>]*>/y;
 
 export function isOpml(text: string): boolean {
@@ -61,7 +61,8 @@ function readOutlineTag(text: string, startIndex: number) {
   let endIndex = startIndex;
   ATTRIBUTE_PATTERN.lastIndex = startIndex;
   for (let match = ATTRIBUTE_PATTERN.exec(text); match; match = ATTRIBUTE_PATTERN.exec(text)) {
-    const [, name = "", , value = ""] = match;
+    const [, name = "", , quotedValue, bareValue] = match;
+    const value = quotedValue ?? bareValue ?? "";
     attributes.set(name.toLowerCase(), collapseWhitespace(decodeHTMLStrict(value)));
     endIndex = ATTRIBUTE_PATTERN.lastIndex;
   }

@@ -27,11 +27,11 @@ export async function runStepsInSlices<Result>(steps: Steps<Result>): Promise<Re
 
 export function* mapInSteps<Value, Result>(
   values: Value[],
-  transform: (value: Value) => Result,
+  transform: (value: Value, index: number) => Result,
 ): Steps<Result[]> {
   const results = [];
   for (const value of values) {
-    results.push(transform(value));
+    results.push(transform(value, results.length));
     yield;
   }
   return results;

@@ -60,11 +60,14 @@ function* buildRows(context: StoreContext, entries: IncomingEntry[], storedKeys:
   );
   const usedStoryKeys = new Set(storedKeys.map((key) => key.storyKey));
 
+  // With a shared prefix, the ids of one refresh fall on a few index pages instead of one each.
+  const idPrefix = context.createId();
+
   // Feeds list their newest entry first, and the later row comes first among equal dates.
-  return yield* mapInSteps(changedEntries.reverse(), (incoming) => {
+  return yield* mapInSteps(changedEntries.reverse(), (incoming, index) => {
     const { guid, publishedAt } = incoming;
     const storedKey = matches.get(incoming);
-    const id = storedKey?.id ?? context.createId();
+    const id = storedKey?.id ?? `${idPrefix}-${index}`;
     const storyKey =
       storedKey?.storyKey ??
       listStoryKeys(incoming).find((key) => !usedStoryKeys.has(key)) ??
