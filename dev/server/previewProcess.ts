@@ -14,6 +14,8 @@ export function spawnPreview(port: number, stdio: StdioOptions): ChildProcess {
     ...process.env,
     NODE_ENV: "development" as const,
     BROWSER: "none",
+    // Otherwise Expo downloads a desktop debugger, which a web preview cannot use.
+    EXPO_UNSTABLE_HEADLESS: "1",
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
     EXPO_NO_TYPESCRIPT_SETUP: "1",

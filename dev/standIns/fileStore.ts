@@ -89,7 +89,7 @@ export function createCanvasResizer(fileStore: ListableFileStore): ImageResizer 
       const height = Math.ceil((width * image.naturalHeight) / image.naturalWidth);
       const canvas = new OffscreenCanvas(width, height);
       canvas.getContext("2d")?.drawImage(image, 0, 0, width, height);
-      const blob = await canvas.convertToBlob({ type: "image/jpeg", quality: 0.9 });
+      const blob = await canvas.convertToBlob({ type: "image/webp", quality: 0.9 });
       await fileStore.writeBytes(targetPath, new Uint8Array(await blob.arrayBuffer()));
     },
   };

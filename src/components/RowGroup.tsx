@@ -40,6 +40,11 @@ export function RowGroup({
   );
 }
 
+/** A row of a RowGroup for content that has no padding of its own. */
+export function PaddedRow({ children }: PropsWithChildren) {
+  return <View style={useStyles().paddedRow}>{children}</View>;
+}
+
 /** One row of a virtualized list that looks like part of a RowGroup. */
 export function GroupedCell({
   isFirst,
@@ -57,6 +62,7 @@ export function GroupedCell({
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
     text: { paddingHorizontal: SPACE.xs },
+    paddedRow: { gap: SPACE.sm, padding: SPACE.md },
     separator: { height: 1, backgroundColor: colors.border },
     cell: {
       overflow: "hidden",

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, use, useRef, useState } from "react";
+import { type PropsWithChildren, type ReactNode, use, useEffect, useRef, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { FieldFocusContext } from "../hooks/useFocusedFieldScroll";
@@ -13,19 +13,26 @@ export const URL_INPUT_PROPS = {
   autoCorrect: false,
 } satisfies TextInputProps;
 
-type TextFieldProps = TextInputProps & {
+type TextFieldProps = Omit<TextInputProps, "onFocus" | "onBlur"> & {
   label: string;
   error?: string | null;
   /** A control inside the field's border, such as Paste. */
   trailing?: ReactNode;
+  /** Content under the field, which stays visible with it above the keyboard. */
+  accessory?: ReactNode;
 };
 
-export function TextField({ label, error, trailing, onBlur, style, ...props }: TextFieldProps) {
+export function TextField({ label, error, trailing, accessory, style, ...props }: TextFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const reportFocus = use(FieldFocusContext);
+  const revealField = use(FieldFocusContext);
   const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (error) revealField(containerRef);
+  }, [error, revealField]);
+
   return (
     <View ref={containerRef} collapsable={false}>
       <LabeledControl label={label} error={error}>
@@ -43,16 +50,14 @@ export function TextField({ label, error, trailing, onBlur, style, ...props }: T
             {...props}
             onFocus={() => {
               setIsFocused(true);
-              reportFocus(containerRef.current);
+              revealField(containerRef);
             }}
-            onBlur={(event) => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
+            onBlur={() => setIsFocused(false)}
             style={[styles.input, props.multiline && styles.multilineInput, style]}
           />
           {trailing}
         </View>
+        {accessory}
       </LabeledControl>
     </View>
   );

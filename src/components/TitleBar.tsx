@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { useAppNavigation } from "../hooks/useAppNavigation";
@@ -11,21 +11,21 @@ type TitleBarProps = PropsWithChildren<{
   title?: string;
   subtitle?: string;
   hasBackButton?: boolean;
+  /** A button in the position of the back button. */
+  leading?: ReactNode;
 }>;
 
 /** A screen's heading. `children` are its action buttons. */
-export function TitleBar({ title, subtitle, hasBackButton, children }: TitleBarProps) {
+export function TitleBar({ title, subtitle, hasBackButton, leading, children }: TitleBarProps) {
   const navigation = useAppNavigation();
+  const isCompact = hasBackButton || leading !== undefined;
   return (
-    <Row style={[styles.bar, hasBackButton && styles.barWithBackButton]}>
+    <Row style={[styles.bar, isCompact && styles.compactBar]}>
       {hasBackButton && <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
+      {leading}
       <Column isFlexible>
         {title ? (
-          <Typography
-            role="heading"
-            variant={hasBackButton ? "title" : "display"}
-            numberOfLines={1}
-          >
+          <Typography role="heading" variant={isCompact ? "title" : "display"} numberOfLines={1}>
             {title}
           </Typography>
         ) : null}
@@ -42,5 +42,5 @@ export function TitleBar({ title, subtitle, hasBackButton, children }: TitleBarP
 
 const styles = StyleSheet.create({
   bar: { minHeight: 64, paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.sm },
-  barWithBackButton: { paddingLeft: SPACE.xs },
+  compactBar: { paddingLeft: SPACE.xs },
 });

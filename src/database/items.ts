@@ -81,6 +81,14 @@ export function selectItemCollectionIds(
   ]);
 }
 
+export async function countFavorites(executor: SqlExecutor, itemIds: string[]): Promise<number> {
+  const row = await executor.getFirstRow<{ itemCount: number }>(
+    `SELECT total(favorite) AS itemCount FROM items WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(itemIds)],
+  );
+  return row?.itemCount ?? 0;
+}
+
 /** Sets the defined fields of `changes` and returns the row count. It does not update the index. */
 export function updateItemRows(
   executor: SqlExecutor,

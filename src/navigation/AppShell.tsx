@@ -1,5 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 
+import { BackupTaskProvider } from "../components/backup/BackupTaskProvider";
+import { CaptureHost } from "../components/capture/CaptureHost";
 import { OverlayProvider } from "../components/overlays/OverlayProvider";
 import { ToastProvider } from "../components/overlays/ToastProvider";
 import { useDueJobs } from "../hooks/useDueJobs";
@@ -26,5 +28,10 @@ export function AppShell() {
 function ShellContent() {
   useDueJobs();
   useFailureToasts();
-  return <AppNavigator />;
+  return (
+    <BackupTaskProvider>
+      <AppNavigator />
+      <CaptureHost />
+    </BackupTaskProvider>
+  );
 }

@@ -45,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             {index === CAPTURE_BUTTON_INDEX && (
               <Touchable
                 aria-label="New capture"
-                onPress={() => dispatch(openCapture(focusedParams?.collectionId))}
+                onPress={() => dispatch(openCapture({ collectionId: focusedParams?.collectionId }))}
                 pressedScale={0.9}
                 style={styles.captureButton}
               >

@@ -1,10 +1,43 @@
-import { ScreenLayout } from "../components/ScreenLayout";
+import { ActionButton } from "../components/ActionButton";
+import { LibraryView } from "../components/library/LibraryView";
+import { ViewControls } from "../components/library/ViewControls";
+import { StatusMessage } from "../components/StatusMessage";
 import { TitleBar } from "../components/TitleBar";
+import { useCollection } from "../hooks/library/useCollection";
+import { formatCount } from "../services/format";
+import { useAppDispatch } from "../store/createStore";
+import { openCapture } from "../store/sessionSlice";
+import type { ScreenProps } from "../types/navigation";
 
-export function CollectionItemsScreen() {
+export function CollectionItemsScreen({ route }: ScreenProps<"CollectionItems">) {
+  const { collectionId } = route.params;
+  const dispatch = useAppDispatch();
+  const collection = useCollection(collectionId);
   return (
-    <ScreenLayout>
-      <TitleBar title="CollectionItems" />
-    </ScreenLayout>
+    <LibraryView
+      scope={{ collectionId }}
+      titleBar={
+        <TitleBar
+          title={collection?.name}
+          subtitle={collection && formatCount(collection.itemCount, "item")}
+          hasBackButton
+        >
+          <ViewControls />
+        </TitleBar>
+      }
+      emptyMessage={
+        <StatusMessage
+          icon="albums-outline"
+          title="This collection is empty"
+          message="Capture something new, or press and hold items in your library to move them here."
+        >
+          <ActionButton
+            label="Capture"
+            icon="add"
+            onPress={() => dispatch(openCapture({ collectionId }))}
+          />
+        </StatusMessage>
+      }
+    />
   );
 }

@@ -1,10 +1,48 @@
-import { ScreenLayout } from "../components/ScreenLayout";
+import { ActionButton } from "../components/ActionButton";
+import {
+  AddressField,
+  NoteFields,
+  QuoteFields,
+  TitleField,
+} from "../components/capture/ItemTextFields";
+import { OrganizationFields } from "../components/capture/OrganizationFields";
+import { Column } from "../components/Flex";
+import { ItemLoader } from "../components/item/ItemLoader";
+import { ScrollBody } from "../components/ScreenLayout";
 import { TitleBar } from "../components/TitleBar";
+import { useEditForm } from "../hooks/library/useEditForm";
+import { isUrlEditable } from "../services/items/editItem";
+import type { ItemDetail } from "../types/items";
+import type { ScreenProps } from "../types/navigation";
 
-export function EditItemScreen() {
+export function EditItemScreen({ route }: ScreenProps<"EditItem">) {
   return (
-    <ScreenLayout>
-      <TitleBar title="EditItem" />
-    </ScreenLayout>
+    <ItemLoader itemId={route.params.itemId} renderItem={(item) => <EditForm item={item} />} />
+  );
+}
+
+function EditForm({ item }: { item: ItemDetail }) {
+  const { text, changeText, organization, errors, submitForm, isSubmitting } = useEditForm(item);
+  const fieldProps = { text, errors, onChange: changeText };
+
+  function renderTextFields() {
+    if (item.type === "note") return <NoteFields {...fieldProps} />;
+    if (item.type === "quote") return <QuoteFields {...fieldProps} />;
+    return <TitleField {...fieldProps} />;
+  }
+
+  return (
+    <>
+      <TitleBar title={`Edit ${item.type}`} hasBackButton>
+        <ActionButton label="Save" variant="plain" isBusy={isSubmitting} onPress={submitForm} />
+      </TitleBar>
+      <ScrollBody>
+        <Column gap="lg">
+          {renderTextFields()}
+          {isUrlEditable(item) && <AddressField {...fieldProps} />}
+          <OrganizationFields organization={organization} errors={errors} />
+        </Column>
+      </ScrollBody>
+    </>
   );
 }

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { CaptureRequest } from "../types/capture";
+
 type SessionState = {
-  /** Set while the Capture sheet is open. `collectionId` is its initial collection. */
-  capture: { collectionId: string | null } | null;
+  /** Set while the Capture sheet is open. */
+  capture: CaptureRequest | null;
   /** During multi-select, the selection's action bar replaces the tab bar. */
   isSelecting: boolean;
   /** Failures of work that no tap started. Each distinct message is shown once. */
@@ -16,8 +18,8 @@ export const sessionSlice = createSlice({
   name: "session",
   initialState,
   reducers: {
-    openCapture(state, action: PayloadAction<string | undefined>) {
-      state.capture = { collectionId: action.payload ?? null };
+    openCapture(state, action: PayloadAction<CaptureRequest>) {
+      state.capture = action.payload;
     },
     closeCapture(state) {
       state.capture = null;

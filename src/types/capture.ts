@@ -17,3 +17,6 @@ export type ShareDraft = {
   /** Why some of the shared files are missing, in the user's words. */
   warnings: string[];
 };
+
+/** The initial state of the Capture sheet. */
+export type CaptureRequest = { collectionId?: string; images?: ExternalFile[] };

@@ -11,9 +11,9 @@ export function MenuSheet({ title, options, onClose }: MenuSheetProps) {
     <BottomSheet title={title} onClose={onClose} isPadded={false}>
       {options
         .filter((option) => option !== false)
-        .map((option) => (
+        .map((option, index) => (
           <ListRow
-            key={option.title}
+            key={index}
             {...option}
             onPress={() => {
               onClose();

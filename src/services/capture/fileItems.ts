@@ -25,9 +25,7 @@ export async function copyFileItems(
   try {
     for (const file of files) {
       const type = getFileItemType(getFileMimeType(file));
-      const defaultTitle =
-        getTitleFromName(file.name) ??
-        `${UNNAMED_TITLES[type]}, ${formatDate(dependencies.getNow())}`;
+      const defaultTitle = getDefaultFileTitle(file, dependencies.getNow());
       const item = buildItem(
         dependencies,
         { type, notes, title: customTitle || defaultTitle, hasCustomTitle: customTitle !== "" },
@@ -47,9 +45,11 @@ export async function discardItemFiles(dependencies: Dependencies, items: NewIte
   for (const item of items) await discardPath(dependencies, getItemDirectory(item.id));
 }
 
-/** Returns null for a generated name, which cameras and the recorder use. */
-function getTitleFromName(name: string): string | null {
-  return UUID_PATTERN.test(name) ? null : collapseWhitespace(splitFileName(name).stem) || null;
+/** Returns the file's name without its extension or, for a generated name, its type and the date. */
+export function getDefaultFileTitle(file: CapturedFile, now: number): string {
+  const stem = collapseWhitespace(splitFileName(file.name).stem);
+  if (stem !== "" && !UUID_PATTERN.test(stem)) return stem;
+  return `${UNNAMED_TITLES[getFileItemType(getFileMimeType(file))]}, ${formatDate(now)}`;
 }
 
 async function copyMedia(dependencies: Dependencies, item: NewItem, file: CapturedFile) {

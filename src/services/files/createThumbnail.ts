@@ -11,7 +11,7 @@ export async function createThumbnail(
   sourcePath: string,
 ): Promise<string | null> {
   // Image views cache by URI, so each thumbnail gets a name of its own.
-  const thumbnailPath = `${getItemDirectory(itemId)}/thumbnail-${createId()}.jpg`;
+  const thumbnailPath = `${getItemDirectory(itemId)}/thumbnail-${createId()}.webp`;
   try {
     await imageResizer.writeThumbnail(sourcePath, thumbnailPath, THUMBNAIL_WIDTH);
     return thumbnailPath;

@@ -1,5 +1,10 @@
 import { selectCollection } from "../../database/collections";
-import { deleteItemRows, selectItemCollectionIds, updateItemRows } from "../../database/items";
+import {
+  countFavorites,
+  deleteItemRows,
+  selectItemCollectionIds,
+  updateItemRows,
+} from "../../database/items";
 import type { Dependencies } from "../../types/dependencies";
 import type { Item } from "../../types/items";
 import { groupByKey, splitIntoBatches } from "../arrays";
@@ -61,6 +66,16 @@ export async function addTags(dependencies: Dependencies, itemIds: string[], tag
 
 export function setFavorite(dependencies: Dependencies, itemIds: string[], favorite: boolean) {
   return updateFlags(dependencies, itemIds, { favorite });
+}
+
+/** Makes all of `itemIds` favorites or, if they all are already, none. Returns the new value. */
+export async function toggleFavorites(
+  dependencies: Dependencies,
+  itemIds: string[],
+): Promise<boolean> {
+  const favorite = (await countFavorites(dependencies.database, itemIds)) < itemIds.length;
+  await setFavorite(dependencies, itemIds, favorite);
+  return favorite;
 }
 
 /** Marking an item unread also resets its reading position. */

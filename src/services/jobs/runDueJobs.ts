@@ -1,4 +1,5 @@
 import type { Dependencies } from "../../types/dependencies";
+import { runAutomaticBackup } from "../backup/runAutomaticBackup";
 import { pruneFeedArticles } from "../feeds/pruneFeedArticles";
 import { refreshDueFeeds } from "../feeds/refreshFeeds";
 import { cleanUpFiles } from "../files/cleanUpFiles";
@@ -40,6 +41,7 @@ export async function runDueJobs(
       ]);
     }
     await runJob("Removing old feed articles", pruneFeedArticles);
+    await runJob("The automatic backup", runAutomaticBackup);
     await runJob("Removing temporary files", cleanUpFiles);
   }
 

@@ -3,14 +3,12 @@ import { removeDuplicates } from "../arrays";
 import { normalizeSearchText } from "../search/normalizeSearchText";
 import { parseTagName } from "./assignTags";
 
-const MAX_COMPLETION_COUNT = 8;
+const MAX_COMPLETION_COUNT = 3;
 
 export const TAG_SEPARATOR_PATTERN = /[,，、]/;
 
 /** The state of a tag field: the confirmed names, and the text that is still being typed. */
 export type TagInput = { names: string[]; text: string };
-
-export const EMPTY_TAG_INPUT: TagInput = { names: [], text: "" };
 
 /** Returns the confirmed names plus those in the typed text. Throws name_too_long. */
 export function parseTagInput({ names, text }: TagInput): string[] {

@@ -1,0 +1,68 @@
+import { useItemActions } from "../../hooks/library/useItemActions";
+import { useItemToggles } from "../../hooks/library/useItemToggles";
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import type { ItemDetail } from "../../types/items";
+import { ActionButton } from "../ActionButton";
+import { Column } from "../Flex";
+import { isPartlyRead } from "../library/itemPresentation";
+import { Notice } from "../Notice";
+import { Typography } from "../Typography";
+
+export function LinkContent({ item }: { item: ItemDetail }) {
+  const navigation = useAppNavigation();
+  const { openFile, openBrowser } = useItemActions(item);
+  const hasArticle = item.wordCount !== null;
+  const hasFile = item.mediaPath !== null;
+  return (
+    <Column gap="lg">
+      {item.excerpt ? (
+        <Typography variant="reading" color="textMuted" numberOfLines={3}>
+          {item.excerpt}
+        </Typography>
+      ) : null}
+      <FetchNotice item={item} />
+      <Column gap="sm">
+        {hasArticle && (
+          <ActionButton
+            label={isPartlyRead(item) ? "Continue reading" : "Read"}
+            icon="book-outline"
+            onPress={() => navigation.navigate("Reader", { itemId: item.id })}
+          />
+        )}
+        {hasFile && (
+          <ActionButton label="Open saved copy" icon="document-outline" onPress={openFile} />
+        )}
+        <ActionButton
+          label="Open in browser"
+          icon="globe-outline"
+          variant={hasArticle || hasFile ? "tonal" : "filled"}
+          onPress={openBrowser}
+        />
+      </Column>
+    </Column>
+  );
+}
+
+function FetchNotice({ item }: { item: ItemDetail }) {
+  const isOnline = useIsOnline();
+  const { retryFetch } = useItemToggles(item);
+  const subject = item.wordCount === null ? "page" : "images";
+  if (item.extractStatus === "ok") return null;
+  if (item.extractStatus === "pending" && !isOnline) {
+    return (
+      <Notice
+        icon="cloud-offline-outline"
+        message={`You're offline. Tuckleaf saves the ${subject} when you reconnect.`}
+      />
+    );
+  }
+  if (item.extractStatus === "pending" && !item.lastError) {
+    return <Notice icon="cloud-download-outline" message={`Saving the ${subject}…`} />;
+  }
+  return (
+    <Notice message={`Couldn't save the ${subject}. ${item.lastError ?? ""}`} isError>
+      <ActionButton label="Retry" variant="plain" isCompact onPress={retryFetch} />
+    </Notice>
+  );
+}
