@@ -3,6 +3,7 @@ export type BackupErrorCode =
   | "backup_not_recognized"
   | "backup_too_new"
   | "backup_record_invalid"
+  | "backup_record_too_large"
   | "backup_path_unsafe"
   | "backup_media_missing"
   | "backup_unverified"

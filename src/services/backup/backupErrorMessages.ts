@@ -1,5 +1,6 @@
 import type { BackupErrorCode } from "../../types/backup";
 import type { ErrorMessages } from "../../types/errors";
+import { formatBytes } from "../format";
 
 export const BACKUP_ERROR_MESSAGES: ErrorMessages<BackupErrorCode> = {
   backup_corrupt: "This zip file is damaged or incomplete. Copy or download it again.",
@@ -9,6 +10,8 @@ export const BACKUP_ERROR_MESSAGES: ErrorMessages<BackupErrorCode> = {
     "This backup was made by a newer version of Tuckleaf. Update the app and try again.",
   backup_record_invalid: ({ location }) =>
     `This backup is damaged: its library.json has an invalid value at ${location}.`,
+  backup_record_too_large: ({ maxBytes }) =>
+    `A backup can't hold more than ${formatBytes(Number(maxBytes))} of text in one item, or in a library.json that another program has rewritten.`,
   backup_path_unsafe: ({ path }) =>
     `This backup isn't safe to open: it points to “${path}”, outside the folder where it belongs.`,
   backup_media_missing: ({ name }) => `This backup is incomplete: the file “${name}” is missing.`,

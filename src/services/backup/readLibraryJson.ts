@@ -5,16 +5,11 @@ import type { BackupEntity } from "../../types/backup";
 import { AppError } from "../../types/errors";
 import type { Settings } from "../../types/settings";
 import { splitIntoBatches } from "../arrays";
-import { assertFileSize } from "../files/fileOperations";
-import { MEGABYTE } from "../limits";
-import { FORMAT_VERSION, LIBRARY_FILE_NAME } from "./backupFormat";
+import { assertBufferedLength, FORMAT_VERSION, LIBRARY_FILE_NAME } from "./backupFormat";
 import { createRecordError, parseRecords, type RecordBatch } from "./parseRecords";
 import { parseSettings } from "./parseSettings";
 import { readLines } from "./readLines";
 import { BACKUP_ENTITIES } from "./recordSchemas";
-
-/** The most text that is parsed at once: one record, or all of a reformatted file. */
-export const MAX_BUFFERED_LENGTH = 100 * MEGABYTE;
 
 const BATCH_SIZE = 250;
 const VERSION_PATTERN = /^\{"formatVersion":(\d+),/;
@@ -62,8 +57,7 @@ export async function readLibraryJson(
       envelopeJson += `${line}\n`;
     }
     if (openEntity) await emitRecords(openEntity, values);
-    const bufferedLength = envelopeJson.length + chunk.pendingLength;
-    assertFileSize(LIBRARY_FILE_NAME, bufferedLength, MAX_BUFFERED_LENGTH);
+    assertBufferedLength(envelopeJson.length + chunk.pendingLength);
   }
 
   const envelope = parseEnvelope(envelopeJson);

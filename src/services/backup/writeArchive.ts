@@ -14,38 +14,52 @@ export type ArchiveOptions = {
   onProgress?: ProgressListener;
 };
 
-/**
- * Writes the library and its media to a zip, which appears at `targetPath` only once it is verified.
- * If a file that the library names has been deleted, the zip is written again without that name.
- */
+/** Writes the library and its media to a zip, which appears at `targetPath` once it is verified. */
 export async function writeArchive(
   dependencies: Dependencies,
   executor: SqlExecutor,
   { directory, targetPath, onProgress }: ArchiveOptions,
 ): Promise<LibrarySummary> {
-  const { fileStore, zipArchiver } = dependencies;
-  const contentDirectory = `${directory}/content`;
-  const archivePath = `${directory}/output.zip`;
+  const { fileStore, zipArchiver, logger } = dependencies;
+  const attemptDirectory = `${directory}/attempt`;
+  const contentDirectory = `${attemptDirectory}/content`;
+  const archivePath = `${attemptDirectory}/output.zip`;
   const path = `${contentDirectory}/${LIBRARY_FILE_NAME}`;
   const lostPaths = new Set<string>();
 
-  for (let attemptCount = 0; attemptCount < MAX_ATTEMPTS; attemptCount += 1) {
+  async function runAttempt() {
     const summary = await writeLibraryJson(dependencies, executor, { path, lostPaths, onProgress });
     onProgress?.({ step: "compressing", fraction: null });
-    await zipArchiver.createArchive(archivePath, { contentDirectory, includesMedia: true });
-    await fileStore.deletePath(contentDirectory);
-
+    await zipArchiver
+      .createArchive(archivePath, { contentDirectory, includesMedia: true })
+      .catch(rethrowAsUnverified);
     const missingPaths = await findMissingMedia(dependencies, archivePath, summary);
-    if (missingPaths.length === 0) {
-      await fileStore.movePath(archivePath, targetPath);
-      return summary;
-    }
-    await fileStore.deletePath(archivePath);
     for (const missingPath of missingPaths) {
       if (!(await fileStore.getInfo(missingPath))) lostPaths.add(missingPath);
     }
+    if (missingPaths.length > 0) {
+      throw new AppError("backup_unverified", `media path ${missingPaths[0]} has no entry`);
+    }
+    await fileStore.movePath(archivePath, targetPath);
+    return summary;
   }
-  throw new AppError("backup_unverified", `media is missing after ${MAX_ATTEMPTS} attempts`);
+
+  // A file that the user deletes meanwhile fails the compression or is missing from the zip.
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      if (attemptCount === MAX_ATTEMPTS || !hasErrorCode(error, "backup_unverified")) throw error;
+      logger.logWarning(`attempt ${attemptCount} for targetPath ${targetPath} failed`, error);
+    } finally {
+      await fileStore.deletePath(attemptDirectory);
+    }
+  }
+}
+
+function rethrowAsUnverified(error: unknown): never {
+  if (hasErrorCode(error, "storage_full")) throw error;
+  throw new AppError("backup_unverified", "zipArchiver rejected the new archive", {}, error);
 }
 
 /** Throws backup_unverified unless the archive opens and holds all of library.json. */
@@ -54,10 +68,7 @@ async function findMissingMedia(
   archivePath: string,
   { sizeBytes, mediaPaths }: LibrarySummary,
 ): Promise<string[]> {
-  const entries = await zipArchiver.listEntries(archivePath).catch((error: unknown) => {
-    if (hasErrorCode(error, "backup_corrupt")) return [];
-    throw error;
-  });
+  const entries = await zipArchiver.listEntries(archivePath).catch(rethrowAsUnverified);
   const entrySizes = new Map(entries.map((entry) => [getEntryKey(entry.name), entry.sizeBytes]));
   if (entrySizes.get(LIBRARY_FILE_NAME) !== sizeBytes) {
     throw new AppError("backup_unverified", `${LIBRARY_FILE_NAME} lacks sizeBytes ${sizeBytes}`);

@@ -5,7 +5,7 @@ import { readEntityRows } from "../../database/backup/readEntityRows";
 import type { SqlExecutor } from "../../types/adapters/database";
 import type { ProgressListener } from "../../types/backup";
 import type { Dependencies } from "../../types/dependencies";
-import { FORMAT_VERSION } from "./backupFormat";
+import { assertBufferedLength, FORMAT_VERSION } from "./backupFormat";
 import { listMediaPaths, removeMediaPaths } from "./itemMedia";
 import { parseRecords } from "./parseRecords";
 import { BACKUP_ENTITIES } from "./recordSchemas";
@@ -53,6 +53,7 @@ export async function writeLibraryJson(
         summary.itemCount += rows.length;
       }
       const lines = batch.records.map((record) => JSON.stringify(record));
+      lines.forEach((line) => assertBufferedLength(line.length));
       await appendText(`${recordCount > 0 ? "," : ""}\n${lines.join(",\n")}`);
       recordCount += rows.length;
       writtenCount += rows.length;
