@@ -1,0 +1,83 @@
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useDependencies } from "../../hooks/useDependencies";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { GENERIC_MIME_TYPE } from "../../services/files/mediaTypes";
+import { FETCH_PRIORITY } from "../../services/links/saveLink";
+import { refetchLink, retryLink } from "../../services/links/updateSavedCopy";
+import type { Item } from "../../types/items";
+import { ActionButton } from "../ActionButton";
+import { StatusMessage } from "../StatusMessage";
+
+const BROWSER_HINT = "If you can read it in the browser, choose “Update saved copy” there.";
+
+/** Explains why the link `item` has no article, and offers the next step. */
+export function MissingArticle({ item }: { item: Item }) {
+  const { id: itemId, url, mediaPath, lastError } = item;
+  const dependencies = useDependencies();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  // The queue does not fetch a page again once it is stored, even one without an article.
+  const [retryFetch, isRetrying] = useAsyncAction(() =>
+    item.fetchedAt === null ? retryLink(dependencies, itemId) : refetchLink(dependencies, itemId),
+  );
+  const [openFile] = useAsyncAction((path: string) =>
+    dependencies.externalApps.openFile(
+      dependencies.fileStore.getUri(path),
+      item.mimeType ?? GENERIC_MIME_TYPE,
+    ),
+  );
+
+  function openBrowser() {
+    if (url) navigation.navigate("Browser", { url, itemId });
+  }
+
+  if (mediaPath) {
+    return (
+      <StatusMessage
+        icon="document-outline"
+        title="This link is a file"
+        message="A copy is saved on this phone."
+      >
+        <ActionButton label="Open file" onPress={() => openFile(mediaPath)} />
+      </StatusMessage>
+    );
+  }
+  if (item.extractStatus !== "pending") {
+    return (
+      <StatusMessage
+        icon="reader-outline"
+        title="Couldn't extract article"
+        message={`${lastError ?? "This page has no article text."} ${BROWSER_HINT}`}
+      >
+        <ActionButton label="Open in browser" onPress={openBrowser} />
+        <ActionButton label="Retry" variant="tonal" isBusy={isRetrying} onPress={retryFetch} />
+      </StatusMessage>
+    );
+  }
+  if (!isOnline) {
+    return (
+      <StatusMessage
+        icon="cloud-offline-outline"
+        title="Waiting for a connection"
+        message="The link is saved. Its article downloads by itself when you're back online."
+      />
+    );
+  }
+  return (
+    <StatusMessage
+      icon="cloud-download-outline"
+      title="Getting the article…"
+      message={
+        lastError
+          ? `${lastError} Tuckleaf will try again shortly.`
+          : "It opens here as soon as it's ready."
+      }
+    >
+      {(lastError !== null || item.fetchPriority === FETCH_PRIORITY.bulk) && (
+        <ActionButton label={lastError ? "Retry" : "Fetch now"} onPress={retryFetch} />
+      )}
+      <ActionButton label="Open in browser" variant="tonal" onPress={openBrowser} />
+    </StatusMessage>
+  );
+}
