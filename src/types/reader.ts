@@ -39,3 +39,6 @@ export type ReaderCommand =
   | { type: "clearSelection" };
 
 export type ReaderLink = { url: string; label: string };
+
+/** The heights, in points, of the bars that cover the document. */
+export type ReaderInsets = { top: number; bottom: number };

@@ -1,12 +1,11 @@
 import { useState } from "react";
 
-import type { ReaderInsets } from "../../hooks/reader/useReaderAppearance";
 import { useReaderCommands } from "../../hooks/reader/useReaderCommands";
 import { useDependencies } from "../../hooks/useDependencies";
 import { useRendererRecovery } from "../../hooks/useRendererRecovery";
 import type { ImagePaths } from "../../services/reader/readerImages";
 import { useGetReaderDocumentUriQuery } from "../../store/readerApi";
-import type { ImageStorage, ReaderArticle } from "../../types/reader";
+import type { ImageStorage, ReaderArticle, ReaderInsets } from "../../types/reader";
 import { ActionButton } from "../ActionButton";
 import { StatusMessage } from "../StatusMessage";
 

@@ -1,11 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
+import { createAppearance } from "../../services/reader/createAppearance";
 import { createReaderHeader } from "../../services/reader/createReaderHeader";
 import type { ImagePaths } from "../../services/reader/readerImages";
+import { useTheme } from "../../theme/useTheme";
 import type { ReaderViewHandle } from "../../types/adapters/webViews";
-import type { ReaderArticle, ReaderCommand } from "../../types/reader";
+import type { ReaderArticle, ReaderCommand, ReaderInsets } from "../../types/reader";
 import { useDependencies } from "../useDependencies";
-import { type ReaderInsets, useReaderAppearance } from "./useReaderAppearance";
+import { useSetting } from "../useSetting";
 
 type DocumentState = {
   article: ReaderArticle;
@@ -24,12 +27,15 @@ export function useReaderCommands({
   hasSelection,
 }: DocumentState) {
   const { fileStore } = useDependencies();
+  const [settings] = useSetting("reader");
+  const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const viewRef = useRef<ReaderViewHandle>(null);
   const [loadCount, setLoadCount] = useState(0);
   // As strings, these two are compared by value.
   const appearanceData = encodeCommand({
     type: "setAppearance",
-    properties: useReaderAppearance(insets),
+    properties: createAppearance(settings, { theme, fontScale, insets }),
   });
   const headerData = encodeCommand({ type: "setHeader", header: createReaderHeader(article) });
 
