@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
+import { Axios, type AxiosAdapter, type AxiosResponse } from "axios";
 
 import { getDomain, resolveWebUrl } from "../services/links/webUrls";
 import type { HttpFetcher, HttpRequestOptions } from "../types/adapters/network";
@@ -29,8 +29,7 @@ export function createHttpFetcher(fetch: FetchFunction): HttpFetcher {
     async get(url, options) {
       const requestUrl = encodeRequestUrl(url);
       const response = await runWithDeadline(requestUrl, options, (signal) =>
-        axios.get<Uint8Array>(requestUrl, {
-          adapter,
+        new Axios({ adapter }).get<Uint8Array>(requestUrl, {
           signal,
           headers: { ...DEFAULT_HEADERS, ...options.headers },
           maxContentLength: options.maxBytes,
