@@ -74,13 +74,15 @@ export async function selectArticleDetail(
   executor: SqlExecutor,
   articleId: string,
 ): Promise<FeedArticleDetail | null> {
-  type Flags = Record<"read" | "fetchesFullText", number>;
+  type Flags = Record<"read" | "hasFullText", number>;
   const row = await executor.getFirstRow<Omit<FeedArticleDetail, keyof Flags> & Flags>(
-    `SELECT ${SUMMARY_COLUMNS}, author, publishedAt, enclosureUrl, language, fetchesFullText
+    `SELECT ${SUMMARY_COLUMNS}, author, publishedAt, enclosureUrl, language,
+       (SELECT fullHtml IS NOT NULL FROM feedArticleContents WHERE articleId = article.id)
+         AS hasFullText
      FROM feedArticles AS article JOIN feeds ON feeds.id = feedId WHERE article.id = ?`,
     [articleId],
   );
-  return row && { ...row, read: row.read === 1, fetchesFullText: row.fetchesFullText === 1 };
+  return row && { ...row, read: row.read === 1, hasFullText: row.hasFullText === 1 };
 }
 
 export async function selectLatestRowId(executor: SqlExecutor): Promise<number> {

@@ -1,10 +1,86 @@
-import { ScreenLayout } from "../components/ScreenLayout";
-import { TitleBar } from "../components/TitleBar";
+import { useState } from "react";
+import { Keyboard } from "react-native";
 
-export function AddFeedScreen() {
+import { ActionButton } from "../components/ActionButton";
+import { FeedCandidateCard } from "../components/feeds/FeedCandidateCard";
+import { GroupField } from "../components/feeds/GroupField";
+import { Column } from "../components/Flex";
+import { ScreenLayout, ScrollBody } from "../components/ScreenLayout";
+import { TextField, URL_INPUT_PROPS } from "../components/TextField";
+import { TitleBar } from "../components/TitleBar";
+import { Typography } from "../components/Typography";
+import { useFeedDiscovery } from "../hooks/feeds/useFeedDiscovery";
+import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useDependencies } from "../hooks/useDependencies";
+import { formatCount } from "../services/format";
+import type { ScreenProps } from "../types/navigation";
+
+export function AddFeedScreen({ route }: ScreenProps<"AddFeed">) {
+  const initialAddress = route.params?.url;
+  const { clipboard } = useDependencies();
+  const [address, setAddress] = useState(initialAddress ?? "");
+  const [groupName, setGroupName] = useState("");
+  const { candidates, error, isSearching, startSearch, clearSearch } =
+    useFeedDiscovery(initialAddress);
+
+  function changeAddress(text: string) {
+    setAddress(text);
+    clearSearch();
+  }
+
+  function findFeeds() {
+    Keyboard.dismiss();
+    startSearch(address);
+  }
+
+  const [pasteAddress] = useAsyncAction(async () =>
+    changeAddress((await clipboard.readText()).trim() || address),
+  );
+
   return (
     <ScreenLayout>
-      <TitleBar title="AddFeed" />
+      <TitleBar title="Add feed" hasBackButton />
+      <ScrollBody>
+        <TextField
+          label="Site or feed address"
+          placeholder="example.com"
+          value={address}
+          onChangeText={changeAddress}
+          onSubmitEditing={findFeeds}
+          error={error}
+          enterKeyHint="search"
+          autoFocus={!initialAddress}
+          trailing={<ActionButton label="Paste" variant="plain" isCompact onPress={pasteAddress} />}
+          {...URL_INPUT_PROPS}
+        />
+        {candidates ? (
+          <>
+            {candidates.some((candidate) => !candidate.followedFeedId) && (
+              <GroupField groupName={groupName} onChange={setGroupName} />
+            )}
+            <Column gap="sm">
+              <Typography role="heading" aria-live="polite" variant="label" color="textMuted">
+                Found {formatCount(candidates.length, "feed")}
+              </Typography>
+              {candidates.map((candidate) => (
+                <FeedCandidateCard
+                  key={candidate.feedUrl}
+                  candidate={candidate}
+                  groupName={groupName}
+                />
+              ))}
+            </Column>
+          </>
+        ) : (
+          <Column gap="md">
+            <ActionButton label="Find feeds" isBusy={isSearching} onPress={findFeeds} />
+            <Typography variant="caption" color="textMuted">
+              Most blogs, news sites, podcasts and video channels have a feed. Tuckleaf asks only
+              the site itself.
+            </Typography>
+          </Column>
+        )}
+      </ScrollBody>
     </ScreenLayout>
   );
 }

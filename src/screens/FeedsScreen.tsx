@@ -1,10 +1,78 @@
-import { ScreenLayout } from "../components/ScreenLayout";
-import { TitleBar } from "../components/TitleBar";
+import { useState } from "react";
 
-export function FeedsScreen() {
+import { ActionButton } from "../components/ActionButton";
+import { FeedTitleBar } from "../components/feeds/FeedTitleBar";
+import { OpmlReportDialog } from "../components/feeds/OpmlReportDialog";
+import { SubscriptionListView } from "../components/feeds/SubscriptionListView";
+import { IconButton } from "../components/IconButton";
+import { MenuButton } from "../components/overlays/MenuButton";
+import { ScreenLayout } from "../components/ScreenLayout";
+import { QueryFallback, StatusMessage } from "../components/StatusMessage";
+import { useFeedRefresh } from "../hooks/feeds/useFeedRefresh";
+import { useScopeSummary } from "../hooks/feeds/useScopeSummary";
+import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useDependencies } from "../hooks/useDependencies";
+import { exportOpml } from "../services/feeds/exportOpml";
+import { pickAndImportOpml } from "../services/feeds/importOpml";
+import { useListSubscriptionsQuery } from "../store/feeds/feedsApi";
+import type { OpmlImportReport } from "../types/feeds";
+import type { ScreenProps } from "../types/navigation";
+
+export function FeedsScreen({ navigation }: ScreenProps<"FeedList">) {
+  const dependencies = useDependencies();
+  const query = useListSubscriptionsQuery();
+  const feeds = useScopeSummary({})?.feeds ?? [];
+  const hasFeeds = feeds.length > 0;
+  const { progress, refreshScope, refreshDue } = useFeedRefresh({});
+  const [importReport, setImportReport] = useState<OpmlImportReport | null>(null);
+
+  const openAddFeed = () => navigation.navigate("AddFeed");
+  const [exportFeeds] = useAsyncAction(() => exportOpml(dependencies));
+  const [importFeeds, isImporting] = useAsyncAction(async () => {
+    const report = await pickAndImportOpml(dependencies);
+    setImportReport(report);
+    if (report && report.addedCount > 0) void refreshDue();
+  });
+
   return (
     <ScreenLayout>
-      <TitleBar title="Feeds" />
+      <FeedTitleBar title="Feeds" feeds={feeds} progress={progress}>
+        <IconButton icon="add" label="Add feed" onPress={openAddFeed} />
+        <MenuButton
+          title="Feeds"
+          options={[
+            hasFeeds && { title: "Refresh", icon: "refresh-outline", onPress: refreshScope },
+            { title: "Import OPML", icon: "download-outline", onPress: importFeeds },
+            hasFeeds && { title: "Export OPML", icon: "share-outline", onPress: exportFeeds },
+          ]}
+        />
+      </FeedTitleBar>
+      {!query.data && <QueryFallback query={query} />}
+      {query.data && hasFeeds && (
+        <SubscriptionListView subscriptions={query.data} onRefresh={refreshScope} />
+      )}
+      {query.data && !hasFeeds && (
+        <StatusMessage
+          icon="newspaper-outline"
+          title="No feeds yet"
+          message="Follow a site to get its new articles here, or bring your feeds from another reader."
+        >
+          <ActionButton label="Follow a site" onPress={openAddFeed} />
+          <ActionButton
+            label="Import an OPML file"
+            variant="tonal"
+            isBusy={isImporting}
+            onPress={importFeeds}
+          />
+        </StatusMessage>
+      )}
+      {importReport && (
+        <OpmlReportDialog
+          report={importReport}
+          progress={progress}
+          onClose={() => setImportReport(null)}
+        />
+      )}
     </ScreenLayout>
   );
 }

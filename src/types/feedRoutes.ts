@@ -1,4 +1,7 @@
-/** Without `feedId` or `groupName`, the screen shows All Articles. */
-export type FeedArticlesParams = { feedId?: string; groupName?: string };
+import type { FeedArticleFilter, FeedListKey, FeedScope } from "./feeds";
 
-export type FeedReaderParams = { articleId: string };
+/** Without `feedId` or `groupName`, the screen shows All Articles. */
+export type FeedArticlesParams = FeedScope & { initialFilter?: FeedArticleFilter };
+
+/** `listKey` names the list that the previous and next articles come from. */
+export type FeedReaderParams = { articleId: string; listKey: FeedListKey };

@@ -1,5 +1,3 @@
-import type { ArticleContent } from "./articles";
-
 export type FeedErrorCode =
   | "feed_not_found"
   | "feed_invalid"
@@ -92,6 +90,9 @@ export type FeedArticleFilter = "unread" | "all" | "saved";
 
 export type FeedArticleQuery = { scope: FeedScope; filter: FeedArticleFilter };
 
+/** One loading of a list. A new `snapshotId` loads the same query again. */
+export type FeedListKey = FeedArticleQuery & { snapshotId: string };
+
 /** A position in an article list. `rowId` increases in order of arrival. */
 export type FeedArticleCursor = { sortAt: number; rowId: number };
 
@@ -119,9 +120,7 @@ export type FeedArticlePage = {
 
 export type FeedArticleDetail = FeedArticleSummary &
   Pick<FeedArticle, "author" | "publishedAt" | "enclosureUrl"> &
-  Pick<Feed, "language" | "fetchesFullText">;
-
-export type FeedArticleBody = ArticleContent & { isFullText: boolean };
+  Pick<Feed, "language"> & { hasFullText: boolean };
 
 export type Subscription = Feed & { unreadCount: number };
 

@@ -7,7 +7,7 @@ import { groupByKey } from "../arrays";
 import { decodeText } from "../decodeText";
 import { getDomain } from "../links/webUrls";
 import { assertOnline } from "../network/fetchResource";
-import { getArticleTitle } from "./articleLabels";
+import { getArticleTitle } from "./feedLabels";
 import { type DownloadedFeed, downloadFeed, readFeedResponse, requestFeed } from "./downloadFeed";
 import { getFeedUrlKey, parseFeedAddress } from "./feedUrls";
 import { findFeedLinks, listUsualFeedUrls } from "./findFeedLinks";

@@ -1,10 +1,12 @@
 import { escapeAttribute } from "entities";
 
 import { selectFeedArticleContent } from "../../database/feedArticleContents";
+import type { ArticleContent } from "../../types/articles";
 import type { Dependencies } from "../../types/dependencies";
-import type { FeedArticleBody, FeedArticleDetail } from "../../types/feeds";
+import type { FeedArticleDetail } from "../../types/feeds";
+import type { ReaderArticle } from "../../types/reader";
 import { createArticleContent } from "../articles/createArticleContent";
-import { getMediaKind } from "./articleLabels";
+import { getArticleTitle, getMediaKind } from "./feedLabels";
 import { getFeedArticle } from "./listFeedArticles";
 import { decodeEntryContent, findImageUrl } from "./parsing/previewContent";
 
@@ -15,7 +17,7 @@ const BARE_URL_PATTERN = /https?:\/\/[^\s"]*[^\s".,;:!?)]/g;
 export async function getFeedArticleBody(
   dependencies: Pick<Dependencies, "database">,
   articleId: string,
-): Promise<FeedArticleBody> {
+): Promise<ArticleContent> {
   const content = await selectFeedArticleContent(dependencies.database, articleId);
   const article = await getFeedArticle(dependencies, articleId);
   const fullHtml = content?.fullHtml ?? null;
@@ -26,9 +28,28 @@ export async function getFeedArticleBody(
     article.imageUrl && !hasImage
       ? `<p><img src="${escapeAttribute(article.imageUrl)}" alt=""></p>`
       : "";
+  return createArticleContent(image + formatEnclosureLink(article) + html, baseUrl);
+}
+
+export async function getReaderArticle(
+  dependencies: Pick<Dependencies, "database">,
+  articleId: string,
+): Promise<ReaderArticle> {
+  const article = await getFeedArticle(dependencies, articleId);
+  const { html, wordCount } = await getFeedArticleBody(dependencies, articleId);
+  const { id, link: url, feedTitle: siteName, author, publishedAt, language } = article;
+  const title = getArticleTitle(article);
   return {
-    ...createArticleContent(image + formatEnclosureLink(article) + html, baseUrl),
-    isFullText: fullHtml !== null,
+    id,
+    title,
+    url,
+    siteName,
+    author,
+    publishedAt,
+    language,
+    direction: null,
+    wordCount,
+    html,
   };
 }
 

@@ -1,6 +1,8 @@
 import {
+  countArticlesAfter,
   selectArticleDetail,
   selectArticlePage,
+  selectArticleSummaries,
   selectLatestRowId,
 } from "../../database/feedArticleLists";
 import type { Dependencies } from "../../types/dependencies";
@@ -13,7 +15,7 @@ import type {
   FeedArticleSummary,
 } from "../../types/feeds";
 
-export const FEED_PAGE_SIZE = 50;
+const FEED_PAGE_SIZE = 50;
 
 export async function listFeedArticles(
   { database }: Pick<Dependencies, "database">,
@@ -31,6 +33,22 @@ export async function listFeedArticles(
     nextCursor: lastArticle ? { sortAt: lastArticle.sortAt, rowId: lastArticle.rowId } : null,
     latestRowId,
   };
+}
+
+/** Counts the articles that a list which was loaded at `latestRowId` lacks. */
+export function countNewArticles(
+  { database }: Pick<Dependencies, "database">,
+  { latestRowId, ...query }: FeedArticleQuery & { latestRowId: number },
+): Promise<number> {
+  return countArticlesAfter(database, query, latestRowId);
+}
+
+export async function getArticleSummaries(
+  { database }: Pick<Dependencies, "database">,
+  articleIds: string[],
+): Promise<Record<string, FeedArticleSummary>> {
+  const articles = await selectArticleSummaries(database, articleIds);
+  return Object.fromEntries(articles.map((article) => [article.id, article]));
 }
 
 export async function getFeedArticle(

@@ -2,7 +2,7 @@ import type { Dependencies } from "../../types/dependencies";
 import type { SaveResult } from "../../types/items";
 import { notifyLibraryChange, updateItem } from "../items/itemWrites";
 import { upsertLink } from "../links/saveLink";
-import { getArticleTitle } from "./articleLabels";
+import { getArticleTitle } from "./feedLabels";
 import { getFeedArticleBody } from "./getFeedArticleBody";
 import { getArticleLink, getFeedArticle } from "./listFeedArticles";
 

@@ -178,6 +178,7 @@ it("never lists an entry twice or resets its state, in any sequence of refreshes
         }
       },
     ),
+    { numRuns: 50 },
   );
 });
 

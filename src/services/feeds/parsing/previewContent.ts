@@ -1,6 +1,7 @@
 import { decodeHTML, decodeHTMLAttribute, decodeXML } from "entities";
 
 import type { EntryContent, FeedEntry } from "../../../types/feeds";
+import { countWords } from "../../articles/textStatistics";
 import { collapseWhitespace, takePrefix, truncateText } from "../../text";
 import { resolveFeedUrl } from "../feedUrls";
 
@@ -43,7 +44,7 @@ export function previewContent(
   return {
     summary:
       text === "" ? null : truncateText(sampledShare < 1 ? `${text}…` : text, MAX_SUMMARY_LENGTH),
-    wordCount: text === "" ? 0 : Math.round(text.split(" ").length / sampledShare),
+    wordCount: text === "" ? 0 : Math.round(countWords(text) / sampledShare),
     imageUrl: findImageUrl(content),
   };
 }

@@ -1,0 +1,18 @@
+import { useFeedRefresh } from "../../hooks/feeds/useFeedRefresh";
+import { ActionButton } from "../ActionButton";
+import { Notice } from "../Notice";
+
+export function FeedErrorNotice({ feedId, message }: { feedId: string; message: string }) {
+  const { progress, refreshScope } = useFeedRefresh({ feedId });
+  return (
+    <Notice message={message} isError>
+      <ActionButton
+        label="Retry"
+        variant="plain"
+        isCompact
+        isBusy={progress !== null}
+        onPress={refreshScope}
+      />
+    </Notice>
+  );
+}

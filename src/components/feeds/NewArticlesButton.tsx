@@ -1,0 +1,26 @@
+import { StyleSheet } from "react-native";
+import Animated, { FadeInUp } from "react-native-reanimated";
+
+import { formatCount } from "../../services/format";
+import { DURATION_MS, RADIUS, SPACE } from "../../theme/tokens";
+import { ActionButton } from "../ActionButton";
+
+/** Floats over the top of an article list. */
+export function NewArticlesButton({ count, onPress }: { count: number; onPress: () => void }) {
+  return (
+    <Animated.View entering={FadeInUp.duration(DURATION_MS.medium)} style={styles.container}>
+      <ActionButton
+        label={formatCount(count, "new article")}
+        icon="arrow-up"
+        isCompact
+        onPress={onPress}
+        style={styles.button}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: "absolute", top: SPACE.xs, alignSelf: "center" },
+  button: { paddingHorizontal: SPACE.lg, borderRadius: RADIUS.pill },
+});
