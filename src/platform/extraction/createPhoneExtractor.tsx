@@ -102,6 +102,7 @@ export function createPhoneExtractor(logger: Logger): PhoneExtractor {
             ...WEB_VIEW_PROPS,
             onContentProcessDidTerminate: handleTermination,
             onRenderProcessGone: handleTermination,
+            onError: ({ nativeEvent }) => closeSession(`load error: ${nativeEvent.description}`),
           }}
         />
       </View>

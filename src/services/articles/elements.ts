@@ -66,3 +66,7 @@ export function replaceTag(element: Element, tagName: string): Element {
   element.replaceWith(replacement);
   return replacement;
 }
+
+export function removeAttributes(element: Element, names: string[]): void {
+  for (const name of names) element.removeAttribute(name);
+}

@@ -13,7 +13,13 @@ const MAX_CANDIDATE_COUNT = 5;
 /** Returns the author's name as the visible page gives it. */
 export function findByline(body: Element): string | null {
   const candidates = findElements(body, isByline).slice(0, MAX_CANDIDATE_COUNT);
-  return candidates.flatMap(listTexts).map(parseAuthorName).find(Boolean) ?? null;
+  return (
+    candidates
+      .filter((element) => !element.closest("[id*=comment], li[class*=comment]"))
+      .flatMap(listTexts)
+      .map(parseAuthorName)
+      .find(Boolean) ?? null
+  );
 }
 
 /** Returns `byline` without a leading "By", or null if it is not a name. */

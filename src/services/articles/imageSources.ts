@@ -1,8 +1,8 @@
-import { decodeHTMLAttribute, escapeAttribute } from "entities";
+import { decodeHTMLAttribute, escapeUTF8 } from "entities";
 
-// Valid only for the sanitizer's output: lowercase names and double-quoted attribute values.
-const TAG_PATTERN = /<([a-z][a-z\d]*)(?: [a-z-]+(?:="[^"]*")?)*>/g;
-const ATTRIBUTE_PATTERN = / ([a-z-]+)="([^"]*)"/g;
+// Valid only for the sanitizer's output, in which "<" and, inside a tag, '"' and ">" are markup.
+const IMAGE_PATTERN = /<img(?: [^>]*)?>/g;
+const SOURCE_PATTERN = /^((?:[^"]*"[^"]*")*?[^"]* src=")([^"]*)/;
 
 /**
  * Replaces the `src` of each image in sanitized `html` with the result of `getSource`.
@@ -12,14 +12,12 @@ export function replaceImageSources(
   html: string,
   getSource: (source: string) => string | null,
 ): string {
-  return html.replace(TAG_PATTERN, (tag, tagName) => {
-    if (tagName !== "img") return tag;
-    const attribute = [...tag.matchAll(ATTRIBUTE_PATTERN)].find(([, name]) => name === "src");
-    const source = attribute && getSource(decodeHTMLAttribute(attribute[2] ?? ""));
-    if (!source) return "";
-    const before = tag.slice(0, attribute.index);
-    const after = tag.slice(attribute.index + attribute[0].length);
-    return `${before} src="${escapeAttribute(source)}"${after}`;
+  return html.replace(IMAGE_PATTERN, (tag) => {
+    const [match = "", prefix, escapedSource = ""] = SOURCE_PATTERN.exec(tag) ?? [];
+    const source = decodeHTMLAttribute(escapedSource);
+    const newSource = source && getSource(source);
+    if (!newSource) return "";
+    return newSource === source ? tag : prefix + escapeUTF8(newSource) + tag.slice(match.length);
   });
 }
 

@@ -2,7 +2,7 @@ import { Readability } from "@mozilla/readability";
 
 import { PLAYER_URL_PATTERN } from "./content/embeds";
 import { isElement } from "./elements";
-import { measureText } from "./measureText";
+import { measureText, type TextSize } from "./measureText";
 
 const READABILITY_OPTIONS = {
   allowedVideoRegex: PLAYER_URL_PATTERN,
@@ -20,6 +20,7 @@ const MAX_READABILITY_COST = 1_000_000;
 
 const MIN_LINK_LIST_SHARE = 0.5;
 const MIN_LINK_LIST_COUNT = 5;
+const MAX_INTRODUCTION_LENGTH = 1000;
 
 /** The metadata as Readability found it. */
 export type ContentMetadata = {
@@ -42,8 +43,9 @@ export function selectContent(
   }
   const linkList = findLinkList(body)?.cloneNode(true);
   const result = new Readability(document, READABILITY_OPTIONS).parse();
-  const content = linkList ?? result?.content;
-  if (!result || !content || !isElement(content)) return null;
+  if (!result?.content || !isElement(result.content)) return null;
+  const content =
+    linkList && isElement(linkList) && !isProse(result.content) ? linkList : result.content;
   const { title, byline, excerpt, siteName, publishedTime, dir } = result;
   return {
     content,
@@ -67,7 +69,17 @@ function findLinkList(body: Element): Element | null {
   if (!container || otherContainer) return null;
   if (container.getElementsByTagName("a").length < MIN_LINK_LIST_COUNT) return null;
   const getSize = measureText(body);
-  const { textLength, linkLength } = getSize(container);
-  const isMainText = textLength > getSize(body).textLength / 2;
-  return isMainText && linkLength >= textLength * MIN_LINK_LIST_SHARE ? container : null;
+  const size = getSize(container);
+  const isMainText = size.textLength > getSize(body).textLength / 2;
+  return isMainText && isMostlyLinks(size) ? container : null;
+}
+
+/** Distinguishes an article that is followed by many teasers from a list with an introduction. */
+function isProse(content: Element): boolean {
+  const size = measureText(content)(content);
+  return size.textLength > MAX_INTRODUCTION_LENGTH && !isMostlyLinks(size);
+}
+
+function isMostlyLinks({ textLength, linkLength }: TextSize): boolean {
+  return linkLength >= textLength * MIN_LINK_LIST_SHARE;
 }

@@ -40,9 +40,8 @@ function unwrapFallbackImage(noscript: Element): void {
   const isContent =
     placeholders.length > 0 || fallback.getAttribute("alt") || noscript.closest("figure");
   if (!isContent) return;
-  for (const placeholder of placeholders) placeholder.remove();
-  noscript.before(fallback);
-  noscript.replaceChildren();
+  (noscript.closest("picture") ?? noscript).before(fallback);
+  for (const placeholder of placeholders) (placeholder.closest("picture") ?? placeholder).remove();
 }
 
 function findPlaceholders(noscript: Element, fallback: Element): Element[] {
@@ -81,7 +80,7 @@ function createReplacement(element: Element): (Element | string)[] {
   replacement.setAttribute("src", source);
   for (const name of isPixel ? ["alt"] : ["alt", "width", "height"]) {
     const value = image.getAttribute(name);
-    if (value) replacement.setAttribute(name, value);
+    if (value && value !== "0") replacement.setAttribute(name, value);
   }
   return [replacement];
 }
@@ -124,9 +123,12 @@ function selectCandidate(srcset: string): string | undefined {
 }
 
 function isTrackingPixel(image: Element): boolean {
-  const sizes = [image.getAttribute("width"), image.getAttribute("height")];
+  const width = Number.parseFloat(image.getAttribute("width") ?? "");
+  // Some publishers write height="0" for an automatic height.
+  const height = Number.parseFloat(image.getAttribute("height") ?? "") || width;
   return (
-    sizes.some((size) => Number.parseFloat(size ?? "") <= MAX_TRACKING_PIXEL_SIZE) ||
+    width <= MAX_TRACKING_PIXEL_SIZE ||
+    height <= MAX_TRACKING_PIXEL_SIZE ||
     PIXEL_STYLE_PATTERN.test(image.getAttribute("style") ?? "")
   );
 }

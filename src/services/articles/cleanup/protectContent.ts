@@ -1,5 +1,11 @@
 import { getPreformattedText } from "../content/preformatted";
-import { createNameSet, getNameWords, HEADING_TAGS, replaceTag, visitElements } from "../elements";
+import {
+  createNameSet,
+  HEADING_TAGS,
+  removeAttributes,
+  replaceTag,
+  visitElements,
+} from "../elements";
 import { measureText } from "../measureText";
 
 const UNWRAPPED_TAGS = createNameSet("blockquote h2 h3 h4 iframe pre table video");
@@ -7,6 +13,12 @@ const MAX_WRAPPER_CHILDREN = 5;
 
 /** Rewrites content that would otherwise be mistaken for page chrome by its tag, class or id. */
 export function protectContent(body: Element): void {
+  for (const root of [body, body.ownerDocument.documentElement]) {
+    removeAttributes(
+      root,
+      root.getAttributeNames().filter((name) => name !== "dir"),
+    );
+  }
   visitElements(body, (element) => {
     const { localName, parentElement } = element;
     if (HEADING_TAGS.has(localName)) {
@@ -20,9 +32,6 @@ export function protectContent(body: Element): void {
       replaceTag(element, "p");
     } else if (localName === "button" && isZoomButton(element)) {
       replaceTag(element, "span");
-    } else if (parentElement?.localName === "p" && getNameWords(element).includes("dateline")) {
-      // Readability takes the place name that opens a news report for a byline, and removes it.
-      element.removeAttribute("class");
     }
   });
 }

@@ -1,5 +1,12 @@
 import { INLINE_TAGS } from "../content/sanitizeTree";
-import { createNameSet, findElements, getNameWords, isText, visitElements } from "../elements";
+import {
+  createNameSet,
+  findElements,
+  getNameWords,
+  isText,
+  removeAttributes,
+  visitElements,
+} from "../elements";
 import { getProseLength, type GetTextSize, measureText } from "../measureText";
 
 const CHROME_TAGS = createNameSet(`
@@ -24,7 +31,7 @@ const BOX_NAME_PATTERN = createWordPattern([
   // Reactions
   "share|sharing|social (?:links|icons|buttons)|comments",
   // Facts that the reader's header shows
-  "byline|author|bio|timestamp|(?:post|entry|article) (?:meta|date|info)|tags",
+  "byline|dateline|author|bio|timestamp|(?:post|entry|article) (?:meta|date|info)|tags",
   "date (?:created|published|modified)|read(?:ing)? time",
 ]);
 
@@ -52,19 +59,21 @@ export function removePageChrome(body: Element): void {
     const hasLandmark = landmarkWrappers.has(element);
     // Scripts reveal a streamed article, and a formula is often hidden behind its image.
     if ((isMajor && hasLandmark) || element.firstElementChild?.localName === "math") {
-      for (const name of ["aria-hidden", "hidden", "style"]) element.removeAttribute(name);
+      removeAttributes(element, ["aria-hidden", "hidden", "style"]);
       return;
     }
     if (isLong && isMajor) return;
     const nameWords = element.hasAttributes() && !hasLandmark ? getNameWords(element) : "";
-    const isBox = !isLong && !isMajor && BOX_NAME_PATTERN.test(nameWords);
     if (
       hasChromeMarkup(element) ||
       OVERLAY_NAME_PATTERN.test(nameWords) ||
-      (isBox && !isPartOfContent(element)) ||
       isHoverCard(element, getSize)
     ) {
       element.remove();
+    } else if (!isLong && !isMajor && BOX_NAME_PATTERN.test(nameWords)) {
+      // Readability would remove content with such a name, so the name goes instead.
+      if (isPartOfContent(element)) removeAttributes(element, ["class", "itemprop", "rel"]);
+      else element.remove();
     }
   });
 }

@@ -22,6 +22,7 @@ export const STRIPPED_TAGS = createNameSet(`
   script select style svg template textarea title video`);
 
 const WEB_URL_PATTERN = /^https?:\/\//;
+const START_TAG_PATTERN = /<[^">]+(?:"[^"]*"[^">]*)+>/g;
 const INTEGER_PATTERN = /^\d{1,5}$/;
 
 function createSchema(imageSources: (RegExp | string)[]): Schema {
@@ -58,7 +59,13 @@ function allowInteger(name: string): [string, RegExp] {
 /** Serializes what is safe of `nodes`. An image's `src` is http(s) or matches `mediaPathPattern`. */
 export function serializeSanitized(nodes: ElementContent[], mediaPathPattern?: RegExp): string {
   const schema = createSchema([WEB_URL_PATTERN, ...(mediaPathPattern ? [mediaPathPattern] : [])]);
-  return toHtml(sanitize({ type: "root", children: nodes }, schema), {
+  const html = toHtml(sanitize({ type: "root", children: nodes }, schema), {
     characterReferences: { useNamedReferences: true },
   });
+  return html.replace(START_TAG_PATTERN, escapeAngleBrackets);
+}
+
+/** The serializer leaves them in attribute values, where they would look like tags to a pattern. */
+function escapeAngleBrackets(tag: string): string {
+  return `<${tag.slice(1, -1).replaceAll("<", "&lt;").replaceAll(">", "&gt;")}>`;
 }
