@@ -1,5 +1,3 @@
-import { StyleSheet } from "react-native";
-
 import { useBackupActions } from "../../hooks/backup/useBackupActions";
 import { useImport } from "../../hooks/backup/useImport";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
@@ -7,11 +5,10 @@ import { useSetting } from "../../hooks/useSetting";
 import { formatBackupTime } from "../../services/backup/describeBackup";
 import { MAX_AUTOMATIC_BACKUPS } from "../../services/backup/localBackups";
 import { useGetAutomaticBackupErrorQuery, useListBackupsQuery } from "../../store/backupApi";
-import { SPACE } from "../../theme/tokens";
 import { Column } from "../Flex";
 import { ListRow } from "../ListRow";
 import { Notice } from "../Notice";
-import { RowGroup } from "../RowGroup";
+import { PaddedRow, RowGroup } from "../RowGroup";
 import { SegmentedControl } from "../SegmentedControl";
 import { Typography } from "../Typography";
 
@@ -77,7 +74,7 @@ function ScheduleRow() {
   const [schedule, setSchedule] = useSetting("automaticBackup");
   const lastError = useGetAutomaticBackupErrorQuery().data;
   return (
-    <Column gap="sm" style={styles.scheduleRow}>
+    <PaddedRow>
       <Typography>Automatic backup</Typography>
       <SegmentedControl
         label="Automatic backup"
@@ -88,10 +85,6 @@ function ScheduleRow() {
       {lastError && schedule !== "off" ? (
         <Notice isError message={`The last automatic backup failed. ${lastError}`} />
       ) : null}
-    </Column>
+    </PaddedRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scheduleRow: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-});

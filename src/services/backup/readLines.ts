@@ -2,8 +2,9 @@ import { utf8toString } from "@exodus/bytes/utf8.js";
 
 import type { FileStore } from "../../types/adapters/files";
 import { AppError } from "../../types/errors";
+import { MEGABYTE } from "../limits";
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = MEGABYTE;
 
 /** `offsetBytes` is the number of bytes read so far; `pendingLength` is the unfinished line's. */
 export type LineBatch = { lines: string[]; offsetBytes: number; pendingLength: number };

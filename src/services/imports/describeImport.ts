@@ -14,7 +14,7 @@ export function describeImport(report: ImportReport): { title: string; message: 
 function describeLinks({ addedCount, duplicateCount, invalidCount }: LinkImportReport) {
   return [
     addedCount > 0 &&
-      `Added ${formatCount(addedCount, "link")}. Tuckleaf saves the pages for offline reading in the background.`,
+      `Added ${formatCount(addedCount, "link")}. Pages are saved for offline reading in the background.`,
     duplicateCount > 0 && `Skipped ${formatCount(duplicateCount, "duplicate")}.`,
     invalidCount > 0 && `Skipped ${formatCount(invalidCount, "row")} without a valid web address.`,
   ];
