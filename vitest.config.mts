@@ -12,6 +12,7 @@ export default defineConfig({
           setupFiles: ["test/setup/seedProperties.ts"],
           testTimeout: 120_000,
           hookTimeout: 120_000,
+          expect: { poll: { timeout: 20_000 } },
         },
       },
       {

@@ -2,6 +2,7 @@ import appConfig from "../../app.json";
 import { BackupSection } from "../components/backup/BackupSection";
 import { StorageSection } from "../components/backup/StorageSection";
 import { ListRow, SwitchRow } from "../components/ListRow";
+import { ReaderSettingsControls } from "../components/reader/ReaderSettingsControls";
 import { PaddedRow, RowGroup } from "../components/RowGroup";
 import { ScreenLayout, ScrollBody } from "../components/ScreenLayout";
 import { SegmentedControl } from "../components/SegmentedControl";
@@ -46,6 +47,11 @@ export function SettingsScreen() {
               value={view}
               onChange={setView}
             />
+          </PaddedRow>
+        </RowGroup>
+        <RowGroup title="Reader">
+          <PaddedRow>
+            <ReaderSettingsControls />
           </PaddedRow>
         </RowGroup>
         <RowGroup

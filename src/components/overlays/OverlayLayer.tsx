@@ -58,7 +58,7 @@ export function OverlayLayer({ entry, isTopmost, blurTarget, onClosed }: Overlay
       {hasScrim && (
         <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
           <BlurView
-            intensity={16}
+            intensity={24}
             blurTarget={blurTarget}
             blurMethod="dimezisBlurViewSdk31Plus"
             style={StyleSheet.absoluteFill}

@@ -77,7 +77,7 @@ function getTextChanges(
 
 /** A link to another page is fetched anew. */
 function getUrlChanges(dependencies: Dependencies, item: Item, typedUrl: string): Partial<Item> {
-  const { url, normalizedUrl, domain, fetchPriority } = buildLinkItem(dependencies, {
+  const { url, normalizedUrl, domain, title, fetchPriority } = buildLinkItem(dependencies, {
     url: typedUrl,
   });
   if (normalizedUrl === item.normalizedUrl) return { url };
@@ -87,6 +87,7 @@ function getUrlChanges(dependencies: Dependencies, item: Item, typedUrl: string)
     normalizedUrl,
     domain,
     fetchPriority,
+    title: item.hasCustomTitle ? item.title : title,
     fetchedAt: null,
     thumbnailUrl: null,
   };

@@ -3,8 +3,8 @@ import type { ExtractedPage } from "../../types/articles";
 import type { Dependencies } from "../../types/dependencies";
 import type { Item } from "../../types/items";
 import { discardPath } from "../files/fileOperations";
-import { createStoredName, getMimeExtension } from "../files/mediaTypes";
-import { getItemDirectory, splitFileName } from "../files/storagePaths";
+import { getMimeExtension } from "../files/mediaTypes";
+import { getItemDirectory, sanitizeFileName, splitFileName } from "../files/storagePaths";
 import { requireItem } from "../items/getItem";
 import { updateItem } from "../items/itemWrites";
 import { MAX_EXCERPT_LENGTH } from "../limits";
@@ -42,7 +42,9 @@ export async function storePage(
 export async function storeFile(dependencies: Dependencies, item: Item, file: DownloadedFile) {
   const { database, fileStore, createId, getNow } = dependencies;
   const title = getFileTitle(file, item.domain ?? "");
-  const { stem, extension } = splitFileName(createStoredName(file.name ?? title, file.mimeType));
+  // The media type decides the extension, because a name such as "download.php" is misleading.
+  const extension = getMimeExtension(file.mimeType) || splitFileName(file.name ?? "").extension;
+  const stem = sanitizeFileName(title);
   const mediaPath = `${getItemDirectory(item.id)}/${stem} (${createId().slice(0, 8)})${extension}`;
   await fileStore.writeBytes(mediaPath, file.bytes);
   let unusedPath: string | null = mediaPath;
