@@ -6,7 +6,8 @@ import { createTestDependencies } from "./createTestDependencies";
 /** Renders the whole app on real SQLite, and waits for its first screen. */
 export async function renderApp(dependencies = createTestDependencies()) {
   render(<App dependencies={dependencies} />);
-  await findControl("Library", "tab");
+  // A share that started the app covers the tabs, which hides them from accessibility.
+  await screen.findByRole("tab", { name: "Library", includeHiddenElements: true });
   return dependencies;
 }
 
