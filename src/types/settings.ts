@@ -14,6 +14,7 @@ export type ReaderSettings = {
 export type Settings = {
   libraryView: "grid" | "list";
   librarySort: LibrarySort;
+  collapsedFeedGroups: string[];
   reader: ReaderSettings;
   isBackgroundRefreshEnabled: boolean;
   automaticBackup: "off" | "daily" | "weekly";

@@ -40,7 +40,7 @@ export function CaptureSheet({
       header={<CaptureTabs value={type} onChange={form.selectType} />}
       form={form}
       hasUnsavedInput={form.hasUnsavedInput}
-      onClose={onClose}
+      onClose={form.discardInput}
     >
       {recorder.status && type !== "audio" && (
         <Notice icon="mic-outline" message="A recording is in progress on the Audio tab." />

@@ -57,10 +57,10 @@ export function useCaptureForm({ collectionId, images }: CaptureRequest, onClose
   );
 
   // A recording that ends by itself is saved at once: the phone may be locked, and the app ended.
-  const recorder = useRecorder((file, shouldSave) => {
+  const recorder = useRecorder(async (file, shouldSave) => {
     const input = { ...getInput("audio"), files: [...getInput("audio").files, file] };
     changeInput("audio", input);
-    if (shouldSave) void submitForm("audio", input, false);
+    if (shouldSave) await submitForm("audio", input, false);
   });
   const isRecording = recorder.status !== null;
 
@@ -75,6 +75,10 @@ export function useCaptureForm({ collectionId, images }: CaptureRequest, onClose
       isRecording ||
       organization.isChanged ||
       ITEM_TYPES.some((type) => !isInputEmpty(getInput(type))),
+    discardInput() {
+      void recorder.stopRecording();
+      onClose();
+    },
     selectType(type: ItemType) {
       clearErrors();
       setActiveType(type);

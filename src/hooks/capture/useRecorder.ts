@@ -17,16 +17,17 @@ export type RecorderStatus = typeof INITIAL_STATUS;
 export type Recorder = ReturnType<typeof useRecorder>;
 
 /**
- * `status` is null while nothing is being recorded. `onFinish` receives `shouldSave` as false only
- * after `stopRecording`. Unmounting stops the recorder and deletes its files.
+ * `status` is null while nothing is being recorded. `shouldSave` is false only after
+ * `stopRecording`; an unmount, as when Android destroys the activity, saves the recording.
  */
-export function useRecorder(onFinish: (file: CapturedFile, shouldSave: boolean) => void) {
+export function useRecorder(onFinish: (file: CapturedFile, shouldSave: boolean) => Promise<void>) {
   const { audioDevice, logger } = useDependencies();
   const [status, setStatus] = useState<RecorderStatus | null>(null);
   const [error, setError] = useState<unknown>(null);
   const session = useRef<Promise<RecordingSession> | null>(null);
   const recordings = useRef<Recording[]>([]);
   const shouldSave = useRef(true);
+  const pendingSave = useRef<Promise<void> | null>(null);
   const latestOnFinish = useRef(onFinish);
   useLayoutEffect(() => {
     latestOnFinish.current = onFinish;
@@ -55,7 +56,7 @@ export function useRecorder(onFinish: (file: CapturedFile, shouldSave: boolean) 
       onFinish(recording) {
         recordings.current.push(recording);
         endSession();
-        latestOnFinish.current(
+        pendingSave.current = latestOnFinish.current(
           { ...recording.file, durationSec: recording.durationSec },
           shouldSave.current,
         );
@@ -79,8 +80,8 @@ export function useRecorder(onFinish: (file: CapturedFile, shouldSave: boolean) 
 
   useEffect(() => {
     async function releaseRecorder() {
-      shouldSave.current = false;
       await (await session.current)?.stop();
+      await pendingSave.current;
       for (const recording of recordings.current) await audioDevice.deleteRecording(recording);
     }
     return () =>
