@@ -32,8 +32,8 @@ describe("boilerplate", () => {
   });
 
   it("removes the title, byline and date that the reader's header repeats", () => {
-    const header = "<p>By Mara Lind</p><p>Updated March 5, 2024</p>";
-    const page = createArticlePage("", '<meta name="author" content="Mara Lind">');
+    const header = "<p>By Travel Desk</p><p>Updated March 5, 2024</p>";
+    const page = createArticlePage("", '<meta name="author" content="Travel Desk">');
 
     expect(extractHtml(page.replace("</h1>", `</h1>${header}`))).toBe(OPENING_HTML + CLOSING_HTML);
   });
@@ -55,8 +55,8 @@ describe("content", () => {
   it.each([
     [
       "a name inside a sentence",
-      '<p>Ask <span class="author">Mara</span>.</p>',
-      "<p>Ask Mara.</p>",
+      '<p>Ask <span class="author">the guard</span>.</p>',
+      "<p>Ask the guard.</p>",
     ],
     ["a paragraph with a generated id", '<p id="e1ad" class="kAdPq">Text.</p>', "<p>Text.</p>"],
     ["a dateline", '<p><span class="dateline">OSLO</span> — Snow.</p>', "<p>OSLO — Snow.</p>"],
@@ -87,13 +87,18 @@ describe("content", () => {
     ],
     [
       "a lazy image with its caption and credit",
-      '<div class="media"><img src="/blank.gif" data-src="/photo?id=1"><p class="caption">Dawn</p><span class="photoCredit">M. Lind</span></div>',
-      '<figure><img src="https://example.com/photo?id=1"><figcaption>Dawn</figcaption><figcaption>M. Lind</figcaption></figure>',
+      '<div class="media"><img src="/blank.gif" data-src="/photo?id=1"><p class="caption">Dawn</p><span class="photoCredit">Agency</span></div>',
+      '<figure><img src="https://example.com/photo?id=1"><figcaption>Dawn</figcaption><figcaption>Agency</figcaption></figure>',
+    ],
+    [
+      "a caption without its screen-reader labels",
+      '<figure><span>Image</span><img src="/a.jpg"><figcaption>Dawn.<span>Credit</span>Agency</figcaption></figure>',
+      '<figure><img src="https://example.com/a.jpg"><figcaption>Dawn. Agency</figcaption></figure>',
     ],
     [
       "a credit line after an image as its caption",
-      '<p><img src="/a.jpg"></p><p>Photo: M. Lind</p>',
-      '<figure><img src="https://example.com/a.jpg"><figcaption>Photo: M. Lind</figcaption></figure>',
+      '<p><img src="/a.jpg"></p><p>Photo: Agency</p>',
+      '<figure><img src="https://example.com/a.jpg"><figcaption>Photo: Agency</figcaption></figure>',
     ],
   ])("keeps %s", (_name, html, expected) => {
     expect(extractMiddle(html)).toBe(expected);

@@ -1,13 +1,13 @@
 import type { ExtractedPage } from "../../types/articles";
 import { MAX_EXCERPT_LENGTH } from "../limits";
-import { getDomain } from "../links/webUrls";
 import { parseDate } from "../parseDate";
 import { truncateText } from "../text";
 import { getBaseUrl } from "./content/links";
-import { extractArticle } from "./extractArticle";
-import { parseAuthorName } from "./findByline";
+import { type Article, extractArticle } from "./extractArticle";
 import { hasAccessDemand } from "./isAccessNotice";
-import { cleanText, readMetadata } from "./readMetadata";
+import { parseAuthorName } from "./metadata/findByline";
+import { cleanText, readMetadata } from "./metadata/readMetadata";
+import { shortenTitle } from "./metadata/shortenTitle";
 import { parseDocument } from "./parseDocument";
 import { detectDirection } from "./textStatistics";
 
@@ -22,43 +22,40 @@ const MAX_SITE_NAME_LENGTH = 200;
 export function extractPage(html: string, url: string): ExtractedPage {
   const document = parseDocument(html, url);
   const metadata = readMetadata(document, getBaseUrl(document, url));
-  const declaredDirection = document.documentElement.getAttribute("dir");
 
   const result = extractArticle(document, url);
-  const { text = "", wordCount = 0 } = result ?? {};
-  const hasProse = wordCount >= MIN_UNPUNCTUATED_WORDS || /[.!?](?:\s|$)|。/.test(text);
-  // Extraction has removed any notice from `document`.
-  const isBlocked = !hasProse && hasAccessDemand(parseDocument(html, url).body);
-  const isVideoOnly = metadata.isVideo && wordCount < MIN_VIDEO_ARTICLE_WORDS;
+  // The page is parsed again because extraction has removed any notice from `document`.
+  const isBlocked = !hasProse(result) && hasAccessDemand(parseDocument(html, url).body);
+  const isVideoOnly = metadata.isVideo && (result?.wordCount ?? 0) < MIN_VIDEO_ARTICLE_WORDS;
   const article = isBlocked || isVideoOnly ? null : result;
 
-  const siteName = metadata.siteName ?? cleanText(article?.siteName);
   // The title of a blocked page is the notice's, as in "Just a moment…".
   const title =
-    cleanText(article?.title) ?? metadata.title ?? (isBlocked ? null : cleanText(document.title));
+    cleanText(article?.title) ??
+    metadata.sharingTitle ??
+    (isBlocked ? null : metadata.documentTitle);
   const excerpt = cleanText(article?.excerpt) ?? metadata.excerpt;
-  const author = [cleanText(article?.byline), metadata.author].map(parseAuthorName).find(Boolean);
+  const author = parseAuthorName(cleanText(article?.byline)) ?? metadata.author;
+  const siteName = metadata.siteName ?? cleanText(article?.siteName);
+  const titleContext = { url, heading: metadata.heading, names: [siteName, author] };
   return {
-    ...metadata,
-    title: title && truncateText(removeSiteName(title, siteName, url), MAX_TITLE_LENGTH),
+    title: title && shortenTitle(truncateText(title, MAX_TITLE_LENGTH), titleContext),
     excerpt: excerpt && truncateText(excerpt, MAX_EXCERPT_LENGTH),
-    author: author ?? null,
+    author,
     siteName: siteName && truncateText(siteName, MAX_SITE_NAME_LENGTH),
     publishedAt: parseDate(article?.publishedTime ?? "") ?? metadata.publishedAt,
-    direction: detectDirection(article?.text ?? title ?? "", article?.dir ?? declaredDirection),
-    article: article && { html: article.html, text, wordCount },
+    language: metadata.language,
+    direction: detectDirection(
+      article?.text ?? title ?? "",
+      article?.dir ?? metadata.declaredDirection,
+    ),
+    thumbnailUrl: metadata.thumbnailUrl,
+    isVideo: metadata.isVideo || (metadata.hasPlayer && !article),
+    article: article && { html: article.html, text: article.text, wordCount: article.wordCount },
   };
 }
 
-/** Removes the ending from "Night trains | Example" if it names the site or its domain. */
-function removeSiteName(title: string, siteName: string | null, url: string): string {
-  const [, headline, ending] = /^(.+) [|–—·•»-] (.+)$/.exec(title) ?? [];
-  if (!headline || !ending) return title;
-  const domain = getDomain(url);
-  const names = [siteName ?? "", domain, ...domain.split(".").slice(0, -1)].map(normalizeName);
-  return names.includes(normalizeName(ending)) ? headline : title;
-}
-
-function normalizeName(name: string): string {
-  return name.toLowerCase().replace(/^the|[\s-]/g, "");
+function hasProse(article: Article | null): boolean {
+  if (!article) return false;
+  return article.wordCount >= MIN_UNPUNCTUATED_WORDS || /[.!?](?:\s|$)|。/.test(article.text);
 }

@@ -6,8 +6,10 @@ import { type Attributes, parseHtml } from "./parseHtml";
 const EMPTY_PAGE = "<!doctype html><html><head></head><body></body></html>";
 const HEAD_TAGS = createNameSet("base link meta title");
 const OMITTED_TAGS = createNameSet("script style svg template");
-/** Whitespace directly inside these is never displayed. */
-const STRUCTURE_TAGS = createNameSet("dl nav ol picture select table tbody thead tr ul");
+/** Outside a `pre`, whitespace after the start or end tag of these is never displayed. */
+const LINE_BREAKING_TAGS = createNameSet(`
+  article aside dd div dl dt figure footer form h1 h2 h3 h4 h5 h6 header li main nav ol option p
+  section select table tbody td th thead tr ul`);
 const KEPT_ATTRIBUTES = createNameSet(`
   alt aria-hidden aria-modal class colspan content data data-src datetime dir display height hidden
   href http-equiv id itemprop lang mathvariant name property rel reversed role rowspan src srcset
@@ -31,6 +33,8 @@ export function parseDocument(html: string, url: string): Document {
   // Null stands for an omitted element.
   const ancestors: (Element | null)[] = [];
   let parent: Element | null = body;
+  let preDepth = 0;
+  let isAtLineStart = true;
 
   function insertElement(container: Element, tagName: string, attributes: Attributes): Element {
     if (tagName === "html" || tagName === "body") {
@@ -43,17 +47,27 @@ export function parseDocument(html: string, url: string): Document {
     return (HEAD_TAGS.has(tagName) ? head : container).appendChild(element);
   }
 
+  function updateLineStart(tagName: string): void {
+    if (!HEAD_TAGS.has(tagName) && !OMITTED_TAGS.has(tagName))
+      isAtLineStart = LINE_BREAKING_TAGS.has(tagName);
+  }
+
   parseHtml(html, {
     openElement(tagName, attributes) {
       ancestors.push(parent);
+      if (tagName === "pre") preDepth += 1;
+      updateLineStart(tagName);
       const isOmitted = OMITTED_TAGS.has(tagName) && !isJsonLd(tagName, attributes);
       parent = parent && !isOmitted ? insertElement(parent, tagName, attributes) : null;
     },
-    closeElement() {
+    closeElement(tagName) {
+      if (tagName === "pre") preDepth -= 1;
+      updateLineStart(tagName);
       parent = ancestors.pop() ?? null;
     },
     addText(text) {
-      if (!parent || (STRUCTURE_TAGS.has(parent.localName) && text.trim() === "")) return;
+      if (!parent || (isAtLineStart && preDepth === 0 && text.trim() === "")) return;
+      isAtLineStart = false;
       const data = parent.localName === "title" ? text.slice(0, MAX_VALUE_LENGTH) : text;
       parent.appendChild(document.createTextNode(data));
     },

@@ -11,7 +11,7 @@ export type Attributes = Map<string, string>;
 export type TreeBuilder = {
   openElement: (tagName: string, attributes: Attributes) => void;
   /** Called once for each `openElement`, also when the end tag is omitted. */
-  closeElement: () => void;
+  closeElement: (tagName: string) => void;
   addText: (text: string) => void;
 };
 
@@ -50,10 +50,10 @@ function runParser(html: string, builder: TreeBuilder): void {
       }
     },
     onopentag: (tagName) => builder.openElement(tagName, attributes),
-    onclosetag() {
+    onclosetag(tagName) {
       depth -= 1;
       flushText();
-      builder.closeElement();
+      builder.closeElement(tagName);
     },
     ontext(text) {
       pendingText += text;

@@ -1,9 +1,19 @@
 import { EMBED_TAGS } from "../content/embeds";
-import { createNameSet, findByTagNames, getNameWords, isText, replaceTag } from "../elements";
+import {
+  createNameSet,
+  findByTagNames,
+  getNameWords,
+  isText,
+  replaceTag,
+  visitElements,
+} from "../elements";
 import { type GetTextSize, measureText } from "../measureText";
 
 const BLOCK_WRAPPER_TAGS = createNameSet("center div dl figure p section");
 const WRAPPER_TAGS = new Set([...BLOCK_WRAPPER_TAGS, ...createNameSet("a b dt em i span strong")]);
+const MEDIA_TAGS = new Set(["img", ...EMBED_TAGS]);
+const STRAY_CAPTION_NAME_PATTERN = /\bcaption\b|\b(?:image|photo) (?:\w+ )?credit\b/;
+const LABEL_PATTERN = /^(?:image|photo|(?:image )?(?:caption|credit|source),?|enlarge)$/i;
 const CAPTION_NAME_PATTERN = /caption|credit|\b(?:cutline|copyright|legend[ae]?|attribution)\b/;
 const IMAGE_URL_PATTERN = /\.(?:jpe?g|png|gif|webp)\b/i;
 const MAX_CAPTION_LENGTH = 700;
@@ -15,6 +25,7 @@ type Figure = { wrapper: Element; captions: Element[] };
  * credits are `figcaption`. Readability drops many of those wrappers for their class names.
  */
 export function createFigures(root: Element): void {
+  for (const figure of root.getElementsByTagName("figure")) removeLabels(figure);
   const getSize = measureText(root);
   const sharedWrappers = findSharedWrappers(root);
 
@@ -36,6 +47,23 @@ export function createFigures(root: Element): void {
     const figure = findFigure(image);
     if (figure) replaceWithFigure(image, figure);
   }
+  // A gallery keeps its captions apart from its images.
+  visitElements(root, (element) => {
+    const isStrayCaption =
+      (element.localName === "div" || element.localName === "p") &&
+      getSize(element).textLength <= MAX_CAPTION_LENGTH &&
+      STRAY_CAPTION_NAME_PATTERN.test(getNameWords(element)) &&
+      findByTagNames(element, MEDIA_TAGS).length === 0;
+    if (isStrayCaption) replaceTag(element, "figcaption");
+  });
+}
+
+/** Removes words such as "Image" and "Credit", which the page's style sheet hides. */
+function removeLabels(figure: Element): void {
+  for (const span of figure.getElementsByTagName("span")) {
+    if (!span.firstElementChild && LABEL_PATTERN.test(span.textContent.trim()))
+      span.replaceWith(" ");
+  }
 }
 
 function replaceWithFigure(image: Element, { wrapper, captions }: Figure): void {
@@ -55,7 +83,7 @@ function replaceWithFigure(image: Element, { wrapper, captions }: Figure): void 
 function findSharedWrappers(root: Element): Set<Element> {
   const wrappers = new Set<Element>();
   const sharedWrappers = new Set<Element>();
-  for (const media of findByTagNames(root, new Set(["img", ...EMBED_TAGS]))) {
+  for (const media of findByTagNames(root, MEDIA_TAGS)) {
     let wrapper = media.parentElement;
     for (; wrapper && !sharedWrappers.has(wrapper); wrapper = wrapper.parentElement) {
       (wrappers.has(wrapper) ? sharedWrappers : wrappers).add(wrapper);

@@ -84,6 +84,7 @@ export function unwrapContent(body: Element): void {
   const getSize = measureText(body);
   for (const wrapper of [...body.getElementsByTagName("div")].reverse()) {
     const children = [...wrapper.children];
+
     const holdsOnlyContent = children.some(
       (child) =>
         UNWRAPPED_TAGS.has(child.localName) &&

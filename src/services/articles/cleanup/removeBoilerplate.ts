@@ -17,6 +17,7 @@ const TIMESTAMP_PATTERN =
 const DATE_PATTERN = /\b(?:19|20)\d\d\b|\b\d{1,2}:\d\d\b/;
 const SENTENCE_END_PATTERN = /[.!?。！？؟]["'”’)」]?$/;
 
+const MAX_ICON_WIDTH = 50;
 const MAX_LABEL_LENGTH = 60;
 const MAX_BYLINE_LENGTH = 100;
 const MAX_PROMOTION_LENGTH = 300;
@@ -38,7 +39,9 @@ export type ArticleFacts = { pageUrl: string; title: string; author: string | nu
 
 /** Removes cross-promotion, control labels, and lines that repeat the reader's header. */
 export function removeBoilerplate(nodes: HastElement[], facts: ArticleFacts): HastElement[] {
-  const blocks = nodes.map((node) => describeBlock(node, facts.pageUrl));
+  const blocks = nodes
+    .filter((node) => !isIcon(node))
+    .map((node) => describeBlock(node, facts.pageUrl));
   const bodyIndex = blocks.findIndex(
     (block) => block.isRemovable && !block.isHeading && block.text.length > MAX_BYLINE_LENGTH,
   );
@@ -50,6 +53,11 @@ export function removeBoilerplate(nodes: HastElement[], facts: ArticleFacts): Ha
   const keptBlocks = blocks.filter((block) => !block.isRemovable || !removedBlocks.has(block));
   const lastIndex = keptBlocks.findLastIndex((block) => !block.isHeading);
   return keptBlocks.slice(0, lastIndex + 1).map((block) => block.node);
+}
+
+function isIcon({ tagName, children: [image, caption] }: HastElement): boolean {
+  if (tagName !== "figure" || image?.type !== "element" || caption) return false;
+  return Number(image.properties.width) <= MAX_ICON_WIDTH;
 }
 
 function describeBlock(node: HastElement, pageUrl: string): Block {

@@ -92,6 +92,7 @@ function getOutputTag(element: Element, { parentTag = "", isInLink }: Context): 
   if (tagName === "h1") return "h2";
   if (CONTAINER_TAGS.has(tagName) || (tagName === "table" && isLayoutTable(element))) return "div";
   if (ALL_PART_TAGS.has(tagName) && !PART_TAGS.get(parentTag)?.includes(tagName)) return "div";
+  if (tagName === "figcaption" && parentTag === "figcaption") return "div";
   if (tagName === "a" && (isInLink || !element.hasAttribute("href"))) return "span";
   if ((tagName === "rt" || tagName === "rp") && parentTag !== "ruby") return "span";
   return tagName === "tt" ? "code" : tagName;

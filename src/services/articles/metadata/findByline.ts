@@ -1,5 +1,5 @@
-import { collapseWhitespace } from "../text";
-import { findElements, isText } from "./elements";
+import { collapseWhitespace } from "../../text";
+import { findElements, isText } from "../elements";
 
 const BYLINE_ATTRIBUTES = ["class", "itemprop", "rel"];
 const BYLINE_NAME_PATTERN = /byline|author-?name|(?:^| )author(?: |$)/i;

@@ -1,10 +1,13 @@
 import { decodeHTML } from "entities";
 
-import type { ExtractedPage } from "../../types/articles";
-import { resolveWebUrl } from "../links/webUrls";
-import { parseDate } from "../parseDate";
-import { collapseWhitespace } from "../text";
-import { findByline } from "./findByline";
+import type { ExtractedPage } from "../../../types/articles";
+import { resolveWebUrl } from "../../links/webUrls";
+import { parseDate } from "../../parseDate";
+import { collapseWhitespace } from "../../text";
+import { EMBED_TAGS, getEmbedLink } from "../content/embeds";
+import { findByTagNames } from "../elements";
+import { findByline, parseAuthorName } from "./findByline";
+import { listJsonLdImages } from "./readJsonLd";
 
 const THUMBNAIL_KEYS = [
   "og:image",
@@ -28,35 +31,47 @@ const DATE_KEYS = [
   "date",
 ];
 
-export type PageMetadata = Omit<ExtractedPage, "article" | "direction">;
+export type PageMetadata = Omit<ExtractedPage, "article" | "direction" | "title"> & {
+  /** `og:title` or an equivalent. */
+  sharingTitle: string | null;
+  documentTitle: string | null;
+  heading: string | null;
+  declaredDirection: string | null;
+  hasPlayer: boolean;
+};
 
-/** Reads what `document` declares about itself. `title` is only the title meant for sharing. */
+/** Reads what `document` declares about itself. */
 export function readMetadata(document: Document, baseUrl: string): PageMetadata {
   const declarations = readDeclarations(document);
   const listValues = (keys: string[]) => keys.flatMap((key) => declarations.get(key) ?? []);
   const findText = (...keys: string[]) => cleanText(listValues(keys)[0]);
-  const { documentElement } = document;
+  const { documentElement, body } = document;
+  const heading = cleanText(body.getElementsByTagName("h1")[0]?.textContent);
 
-  const thumbnailUrl = listValues(THUMBNAIL_KEYS)
+  const thumbnailUrl = [...listValues(THUMBNAIL_KEYS), ...listJsonLdImages(document)]
     .map((source) => resolveWebUrl(source, baseUrl))
     .find(Boolean);
-  const dateTexts = [...listValues(DATE_KEYS), findPublicationTime(document.body)];
+  const dateTexts = [...listValues(DATE_KEYS), findPublicationTime(body)];
   const language =
     documentElement.getAttribute("lang") ||
     documentElement.getAttribute("xml:lang") ||
     findText("content-language", "og:locale");
   const pageType = findText("og:type") ?? "";
-  const hasPlayer = findText("og:video", "og:video:url", "og:video:secure_url", "twitter:player");
+  const playerUrl = findText("og:video", "og:video:url", "og:video:secure_url", "twitter:player");
   return {
-    title: findText("og:title", "twitter:title"),
+    sharingTitle: findText("og:title", "twitter:title"),
+    documentTitle: cleanText(document.title) ?? heading,
+    heading,
     excerpt: findText("og:description", "description", "twitter:description"),
-    author: findText("author", "citation_author") ?? findByline(document.body),
+    author: parseAuthorName(findText("author", "citation_author")) ?? findByline(body),
     siteName: findText("og:site_name", "application-name"),
     publishedAt: dateTexts.map((text) => parseDate(text ?? "")).find(Boolean) ?? null,
     language:
       language?.replaceAll("_", "-").match(/^[a-z]{2,3}\b(?:-[a-z\d]{2,8}){0,3}/i)?.[0] ?? null,
     thumbnailUrl: thumbnailUrl ?? null,
-    isVideo: /^video/i.test(pageType) || (hasPlayer !== null && !/^article/i.test(pageType)),
+    isVideo: /^video/i.test(pageType) || (playerUrl !== null && !/^article/i.test(pageType)),
+    hasPlayer: findByTagNames(body, EMBED_TAGS).some((embed) => getEmbedLink(embed, baseUrl)),
+    declaredDirection: documentElement.getAttribute("dir"),
   };
 }
 
