@@ -2,6 +2,7 @@ export type BackupErrorCode =
   | "backup_corrupt"
   | "backup_not_recognized"
   | "backup_too_new"
+  | "backup_json_invalid"
   | "backup_record_invalid"
   | "backup_record_too_large"
   | "backup_path_unsafe"

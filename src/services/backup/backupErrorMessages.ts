@@ -8,6 +8,8 @@ export const BACKUP_ERROR_MESSAGES: ErrorMessages<BackupErrorCode> = {
     "This file isn't a Tuckleaf backup. To add links from another app, use Import.",
   backup_too_new:
     "This backup was made by a newer version of Tuckleaf. Update the app and try again.",
+  backup_json_invalid:
+    "This backup is damaged: its library.json is cut short or isn't valid UTF-8 JSON.",
   backup_record_invalid: ({ location }) =>
     `This backup is damaged: its library.json has an invalid value at ${location}.`,
   backup_record_too_large: ({ maxBytes }) =>

@@ -43,7 +43,7 @@ const INVALID_BACKUPS = [
     () => createExternalFile("backup.zip", readFileBytes(backupFile).slice(0, -100)),
     "damaged or incomplete",
   ],
-  ["a truncated library.json", () => replaceJson(/\n"tags":[^]*/, ""), "damaged or incomplete"],
+  ["a truncated library.json", () => replaceJson(/\n"tags":[^]*/, ""), "is cut short"],
   [
     "a newer format version",
     () => replaceJson(/"formatVersion":1([^]*)"type":"note"/, '"formatVersion":2$1"type":"map"'),

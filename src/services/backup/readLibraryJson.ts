@@ -91,6 +91,6 @@ function parseJson(json: string): unknown {
   try {
     return JSON.parse(json);
   } catch (error) {
-    throw new AppError("backup_corrupt", `${LIBRARY_FILE_NAME} is not valid JSON`, {}, error);
+    throw new AppError("backup_json_invalid", `${LIBRARY_FILE_NAME} is not valid JSON`, {}, error);
   }
 }

@@ -26,5 +26,7 @@ it.each([0, 1, 2, 3, 4, 5, 6])(
 it("refuses bytes that are not UTF-8", async () => {
   const continuationBytes = new Uint8Array(MEGABYTE + 1).fill(0x80);
 
-  await expect(readAllLines(continuationBytes)).rejects.toMatchObject({ code: "backup_corrupt" });
+  await expect(readAllLines(continuationBytes)).rejects.toMatchObject({
+    code: "backup_json_invalid",
+  });
 });

@@ -38,6 +38,6 @@ function decodeChunk(bytes: Uint8Array): string {
   try {
     return utf8toString(bytes);
   } catch (error) {
-    throw new AppError("backup_corrupt", "bytes are not valid UTF-8", {}, error);
+    throw new AppError("backup_json_invalid", "bytes are not valid UTF-8", {}, error);
   }
 }
