@@ -23,6 +23,7 @@ export function parseSettings(input: unknown): Settings {
     libraryView: z.enum(["grid", "list"]).catch(defaults.libraryView),
     librarySort: z.enum(LIBRARY_SORTS).catch(defaults.librarySort),
     reader: readerSchema.catch(reader),
+    collapsedFeedGroups: z.array(z.string()).catch(defaults.collapsedFeedGroups),
     isBackgroundRefreshEnabled: z.boolean().catch(defaults.isBackgroundRefreshEnabled),
     automaticBackup: z.enum(["off", "daily", "weekly"]).catch(defaults.automaticBackup),
   });
