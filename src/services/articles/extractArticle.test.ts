@@ -47,6 +47,9 @@ describe("content", () => {
     "<p>Speed is <math><mfrac><mi>d</mi><mi>t</mi></mfrac></math>.</p>",
     '<p><a href="https://rail.example/timetable">The timetable</a></p>',
     '<p>I used these guides:</p><ul><li><a href="https://example.com/a">Packing</a></li></ul>',
+    "<p>Функция print выводит текст.</p>",
+    "<h2>Loading</h2><p>Bicycles go in the last car.</p>",
+    '<p>You get <a href="https://example.com/t">the ticket</a> in your inbox.</p>',
     "<p>Related research suggests that people sleep well on trains.</p>",
   ])("keeps %s unchanged", (html) => {
     expect(extractMiddle(html)).toBe(html);
@@ -59,6 +62,11 @@ describe("content", () => {
       "<p>Ask the guard.</p>",
     ],
     ["a paragraph with a generated id", '<p id="e1ad" class="kAdPq">Text.</p>', "<p>Text.</p>"],
+    [
+      "a callout",
+      '<aside class="tip"><p>Book early.</p></aside>',
+      "<blockquote><p>Book early.</p></blockquote>",
+    ],
     ["a dateline", '<p><span class="dateline">OSLO</span> — Snow.</p>', "<p>OSLO — Snow.</p>"],
     [
       "a heading whose id looks like a box",

@@ -1,5 +1,6 @@
 import { parseHTML } from "linkedom/worker";
 
+import { isImageSourceAttribute } from "./cleanup/normalizeImages";
 import { createNameSet } from "./elements";
 import { type Attributes, parseHtml } from "./parseHtml";
 
@@ -11,11 +12,9 @@ const LINE_BREAKING_TAGS = createNameSet(`
   article aside dd div dl dt figure footer form h1 h2 h3 h4 h5 h6 header li main nav ol option p
   section select table tbody td th thead tr ul`);
 const KEPT_ATTRIBUTES = createNameSet(`
-  alt aria-hidden aria-modal class colspan content data data-src datetime dir display height hidden
-  href http-equiv id itemprop lang mathvariant name property rel reversed role rowspan src srcset
+  alt aria-hidden aria-modal class colspan content data datetime dir display height hidden
+  href http-equiv id itemprop lang mathvariant name property rel reversed role rowspan src
   start style type value width xml:lang`);
-/** Lazy loaders keep an image's URL in attributes of their own naming. */
-const TAGS_WITH_ALL_ATTRIBUTES = createNameSet("img link source");
 /** Longer values are inline data, and linkedom overflows the stack on a very long class list. */
 const MAX_VALUE_LENGTH = 10_000;
 
@@ -80,9 +79,9 @@ function isJsonLd(tagName: string, attributes: Attributes): boolean {
 }
 
 function addAttributes(element: Element, attributes: Attributes): void {
-  const keepsAll = TAGS_WITH_ALL_ATTRIBUTES.has(element.localName);
   attributes.forEach((value, name) => {
-    if (value.length > MAX_VALUE_LENGTH || !(keepsAll || KEPT_ATTRIBUTES.has(name))) return;
+    const isRead = KEPT_ATTRIBUTES.has(name) || isImageSourceAttribute(name);
+    if (!isRead || value.length > MAX_VALUE_LENGTH) return;
     // Unlike setAttribute, this does not build a class list for every element.
     const attribute = element.ownerDocument.createAttribute(name);
     attribute.value = value;

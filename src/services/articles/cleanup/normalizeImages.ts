@@ -25,6 +25,10 @@ export function normalizeImages(root: Element): void {
   }
 }
 
+export function isImageSourceAttribute(name: string): boolean {
+  return LAZY_SOURCE_ATTRIBUTE_PATTERN.test(name) || SRCSET_ATTRIBUTE_PATTERN.test(name);
+}
+
 function isImage(element: Element): boolean {
   if (IMAGE_TAGS.has(element.localName)) return true;
   // A script replaces such a div with an image.

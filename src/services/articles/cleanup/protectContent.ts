@@ -1,6 +1,7 @@
 import { getPreformattedText } from "../content/preformatted";
 import {
   createNameSet,
+  getNameWords,
   HEADING_TAGS,
   removeAttributes,
   replaceTag,
@@ -9,6 +10,7 @@ import {
 import { measureText } from "../measureText";
 
 const UNWRAPPED_TAGS = createNameSet("blockquote h2 h3 h4 iframe pre table video");
+const CALLOUT_NAME_PATTERN = /\b(?:admonition|caution|note|sidenote|tip|warning)\b/;
 const MAX_WRAPPER_CHILDREN = 5;
 
 /** Rewrites content that would otherwise be mistaken for page chrome by its tag, class or id. */
@@ -30,6 +32,8 @@ export function protectContent(body: Element): void {
       element.removeAttribute("class");
     } else if (localName === "footer" && parentElement?.localName === "blockquote") {
       replaceTag(element, "p");
+    } else if (localName === "aside" && CALLOUT_NAME_PATTERN.test(getNameWords(element))) {
+      replaceTag(element, "blockquote");
     } else if (localName === "button" && isZoomButton(element)) {
       replaceTag(element, "span");
     }

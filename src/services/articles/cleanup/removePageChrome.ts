@@ -41,7 +41,7 @@ const CONTENT_TAGS = createNameSet("blockquote code figcaption h1 h2 h3 h4 h5 h6
 const CONTENT_PART_TAGS = createNameSet("code img td th");
 const WORD_PATTERN = /[^\s|•·/–—-]/;
 
-/** An element with more prose than either limit may be the article, whatever its markup says. */
+/** Past one of these limits, an element may be the article despite its name; past both, its tag. */
 const MAX_CHROME_PROSE_SHARE = 0.4;
 const MAX_CHROME_PROSE_LENGTH = 1000;
 const MIN_HOVER_CARD_LENGTH = 80;

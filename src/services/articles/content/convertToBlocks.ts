@@ -34,6 +34,8 @@ const PART_TAGS = new Map<string, [string, ...string[]]>([
 ]);
 const ALL_PART_TAGS = new Set([...PART_TAGS.values()].flat());
 const MAX_DATA_CELL_LENGTH = 1000;
+/** An unclosed inline element is repeated in every block after it, so their number is limited. */
+const MAX_INLINE_DEPTH = 8;
 
 type Context = {
   baseUrl: string;
@@ -42,6 +44,7 @@ type Context = {
   /** The nearest ancestor that is kept. */
   parentTag?: string;
   isInLink?: boolean;
+  inlineDepth: number;
 };
 
 /**
@@ -50,7 +53,7 @@ type Context = {
  */
 export function convertToBlocks(root: Element, baseUrl: string): HastElement[] {
   const getTargetId = indexLinkTargets(root, baseUrl);
-  return groupIntoBlocks(convertChildren(root, { baseUrl, getTargetId }));
+  return groupIntoBlocks(convertChildren(root, { baseUrl, getTargetId, inlineDepth: 0 }));
 }
 
 function convertChildren(parent: Element, context: Context): HastNode[] {
@@ -79,11 +82,23 @@ function convertElement(element: Element, context: Context): HastNode[] {
     const code = createElement("code", [createText(getPreformattedText(element))]);
     return hasContent(code) ? [createElement("pre", [code])] : [];
   }
-  const isKept = BLOCK_TAGS.has(tagName) || (INLINE_TAGS.has(tagName) && tagName !== "span");
-  const childContext = isKept
-    ? { ...context, parentTag: tagName, isInLink: context.isInLink || tagName === "a" }
-    : context;
+  const isInline = INLINE_TAGS.has(tagName);
+  const isPlainSpan = tagName === "span" && !properties.dir && !properties.lang;
+  if (isPlainSpan || (isInline && tagName !== "a" && context.inlineDepth >= MAX_INLINE_DEPTH)) {
+    return convertChildren(element, context);
+  }
+  const childContext =
+    isInline || BLOCK_TAGS.has(tagName) ? enterElement(context, tagName) : context;
   return createNodes(tagName, convertChildren(element, childContext), properties);
+}
+
+function enterElement(context: Context, tagName: string): Context {
+  return {
+    ...context,
+    parentTag: tagName,
+    isInLink: context.isInLink || tagName === "a",
+    inlineDepth: context.inlineDepth + Number(INLINE_TAGS.has(tagName)),
+  };
 }
 
 /** Returns "div" or "span" for an element that only groups its children where it stands. */
@@ -102,7 +117,6 @@ function createNodes(tagName: string, children: HastNode[], properties: Properti
   if (tagName === "div" || tagName === "p") {
     return groupIntoBlocks(children).map((block) => inheritLanguage(block, properties));
   }
-  if (tagName === "span" && !properties.dir && !properties.lang) return children;
   if (INLINE_TAGS.has(tagName)) {
     return wrapInlineNodes(children, (nodes) => createElement(tagName, nodes, { ...properties }));
   }
