@@ -56,12 +56,8 @@ export function BrowserScreen({ navigation, route }: ScreenProps<"Browser">) {
             </Column>
             {!session.hasContent && (
               <View style={[StyleSheet.absoluteFill, styles.screen]}>
-                {session.failure && (
-                  <LoadFailure
-                    failure={session.failure}
-                    savedItem={saving.savedItem}
-                    onRetry={session.reloadPage}
-                  />
+                {!session.isLoading && (
+                  <LoadFailure session={session} savedItem={saving.savedItem} />
                 )}
               </View>
             )}

@@ -41,7 +41,7 @@ export function ReaderScreen({ route }: ScreenProps<"Reader">) {
       article={article}
       imageStorage="library"
       fallback={renderFallback()}
-      actions={article?.url ? <SavedArticleActions item={article} url={article.url} /> : null}
+      actions={article && <SavedArticleActions item={article} />}
       initialPosition={item ? getResumePosition(item) : 0}
       onPositionChange={handlePositionChange}
     />

@@ -9,7 +9,7 @@ import { createStyleHook } from "../../theme/useTheme";
 import { Row } from "../Flex";
 import { IconButton } from "../IconButton";
 import { SaveButton } from "./SaveButton";
-import { ToolbarSpinner } from "./ToolbarSpinner";
+import { ToolbarSpinner } from "../reader/ToolbarSpinner";
 
 type BrowserToolbarProps = {
   session: BrowserSession;

@@ -1,28 +1,48 @@
+import type { BrowserSession } from "../../hooks/browser/useBrowserSession";
 import { useSavedCopyOpener } from "../../hooks/browser/useSavedCopyOpener";
+import { useTextActions } from "../../hooks/reader/useTextActions";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { describeLoadFailure } from "../../services/browser/describeAddress";
-import type { BrowserFailure } from "../../types/adapters/webViews";
 import type { Item } from "../../types/items";
 import { ActionButton } from "../ActionButton";
 import { StatusMessage } from "../StatusMessage";
 
-type LoadFailureProps = { failure: BrowserFailure; savedItem: Item | null; onRetry: () => void };
+const OFFLINE_STATUS = {
+  icon: "cloud-offline-outline",
+  title: "You're offline",
+  message: "The page loads when you reconnect.",
+} as const;
 
-export function LoadFailure({ failure, savedItem, onRetry }: LoadFailureProps) {
+/** Covers the web view when a load has ended without a page. */
+export function LoadFailure({
+  session,
+  savedItem,
+}: {
+  session: BrowserSession;
+  savedItem: Item | null;
+}) {
+  const { url, failure, reloadPage } = session;
   const openSavedCopy = useSavedCopyOpener(savedItem);
-  const isOffline = !useIsOnline() && failure.cause === "unreachable";
+  const { openExternally } = useTextActions();
+  const isOffline = !useIsOnline() && failure?.cause === "unreachable";
+  const errorStatus = {
+    icon: "alert-circle-outline",
+    title: "Couldn't open this page",
+    message: failure
+      ? describeLoadFailure(failure)
+      : "Loading was stopped, or this address is a file.",
+  } as const;
   return (
-    <StatusMessage
-      icon={isOffline ? "cloud-offline-outline" : "alert-circle-outline"}
-      title={isOffline ? "You're offline" : "Couldn't open this page"}
-      message={
-        isOffline
-          ? "The page loads by itself when you're back online."
-          : describeLoadFailure(failure)
-      }
-    >
+    <StatusMessage {...(isOffline ? OFFLINE_STATUS : errorStatus)}>
       {openSavedCopy && <ActionButton label="Read saved copy" onPress={openSavedCopy} />}
-      <ActionButton label="Retry" variant={openSavedCopy ? "tonal" : "filled"} onPress={onRetry} />
+      <ActionButton
+        label="Retry"
+        variant={openSavedCopy ? "tonal" : "filled"}
+        onPress={reloadPage}
+      />
+      {!isOffline && (
+        <ActionButton label="Open externally" variant="plain" onPress={() => openExternally(url)} />
+      )}
     </StatusMessage>
   );
 }

@@ -1,7 +1,7 @@
 import type { PageSaving } from "../../hooks/browser/usePageSaving";
 import type { ColorName } from "../../theme/tokens";
 import { IconButton } from "../IconButton";
-import { ToolbarSpinner } from "./ToolbarSpinner";
+import { ToolbarSpinner } from "../reader/ToolbarSpinner";
 
 type SaveButtonProps = { saving: PageSaving; color?: ColorName; onSavedPress: () => void };
 

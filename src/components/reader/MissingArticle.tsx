@@ -1,8 +1,7 @@
-import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useItemActions } from "../../hooks/library/useItemActions";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDependencies } from "../../hooks/useDependencies";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { GENERIC_MIME_TYPE } from "../../services/files/mediaTypes";
 import { FETCH_PRIORITY } from "../../services/links/saveLink";
 import { refetchLink, retryLink } from "../../services/links/updateSavedCopy";
 import type { Item } from "../../types/items";
@@ -13,24 +12,14 @@ const BROWSER_HINT = "If you can read it in the browser, choose “Update saved 
 
 /** Explains why the link `item` has no article, and offers the next step. */
 export function MissingArticle({ item }: { item: Item }) {
-  const { id: itemId, url, mediaPath, lastError } = item;
+  const { id: itemId, mediaPath, lastError } = item;
   const dependencies = useDependencies();
-  const navigation = useAppNavigation();
+  const { openBrowser, openFile } = useItemActions(item);
   const isOnline = useIsOnline();
   // The queue does not fetch a page again once it is stored, even one without an article.
   const [retryFetch, isRetrying] = useAsyncAction(() =>
     item.fetchedAt === null ? retryLink(dependencies, itemId) : refetchLink(dependencies, itemId),
   );
-  const [openFile] = useAsyncAction((path: string) =>
-    dependencies.externalApps.openFile(
-      dependencies.fileStore.getUri(path),
-      item.mimeType ?? GENERIC_MIME_TYPE,
-    ),
-  );
-
-  function openBrowser() {
-    if (url) navigation.navigate("Browser", { url, itemId });
-  }
 
   if (mediaPath) {
     return (
@@ -39,7 +28,7 @@ export function MissingArticle({ item }: { item: Item }) {
         title="This link is a file"
         message="A copy is saved on this phone."
       >
-        <ActionButton label="Open file" onPress={() => openFile(mediaPath)} />
+        <ActionButton label="Open file" onPress={openFile} />
       </StatusMessage>
     );
   }

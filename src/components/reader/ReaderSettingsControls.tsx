@@ -57,7 +57,7 @@ export function ReaderSettingsControls() {
           {...bindSetting("lineHeight")}
         />
       </SettingRow>
-      <SettingRow label="Theme">
+      <SettingRow label="Theme" minControlWidth={220}>
         <SegmentedControl label="Theme" options={THEME_OPTIONS} {...bindSetting("theme")} />
       </SettingRow>
       <SettingRow label="Width">
@@ -67,17 +67,22 @@ export function ReaderSettingsControls() {
   );
 }
 
-/** With large text or little room, the control wraps under its label. */
-function SettingRow({ label, children }: PropsWithChildren<{ label: string }>) {
+type SettingRowProps = PropsWithChildren<{ label: string; minControlWidth?: number }>;
+
+/** Spare width goes to the label first, which aligns the controls. Without any, the control wraps. */
+function SettingRow({ label, minControlWidth = 180, children }: SettingRowProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <Row gap="xs" isWrapping>
-      <Typography variant="label" style={{ width: LABEL_WIDTH * fontScale }}>
+      <Typography variant="label" style={[styles.label, { maxWidth: LABEL_WIDTH * fontScale }]}>
         {label}
       </Typography>
-      <View style={styles.control}>{children}</View>
+      <View style={[styles.control, { flexBasis: minControlWidth * fontScale }]}>{children}</View>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ control: { flexGrow: 1, flexBasis: 200 } });
+const styles = StyleSheet.create({
+  label: { flexGrow: 100 },
+  control: { flexGrow: 1, flexShrink: 1 },
+});

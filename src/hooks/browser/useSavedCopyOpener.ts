@@ -1,10 +1,10 @@
 import type { Item } from "../../types/items";
 import { useAppNavigation } from "../useAppNavigation";
 
-/** Returns a function that shows the article of `item` in the reader, or null if it has none. */
+/** Returns a function that shows the stored copy of `item` in the reader, or null if it has none. */
 export function useSavedCopyOpener(item: Item | null): (() => void) | null {
   const navigation = useAppNavigation();
-  if (!item || item.wordCount === null) return null;
+  if (!item || (item.wordCount === null && item.mediaPath === null)) return null;
   return function openSavedCopy() {
     const { name, params } = navigation.getState().routes.at(-2) ?? {};
     const isOpenedFromCopy =

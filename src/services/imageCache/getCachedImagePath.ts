@@ -12,18 +12,20 @@ import { IMAGE_CACHE_DIRECTORY, trimImageCache } from "./trimImageCache";
 export const IMAGE_QUEUE_LIMITS = { concurrency: 6, hostConcurrency: 4 };
 const THUMBNAIL_WIDTH = 400;
 const TRIM_INTERVAL_BYTES = 10 * MEGABYTE;
+const SKIPPED = Symbol("skipped");
+
+type DownloadResult = string | null | typeof SKIPPED;
 
 type ImageOptions = {
   isThumbnail?: boolean;
-  /** A download that has not started is skipped once all of its callers have aborted. */
+  /** Skips the download if it has not started yet. */
   signal?: AbortSignal;
 };
 
 type ImageCache = {
-  queue: HostQueue<string | null>;
+  queue: HostQueue<DownloadResult>;
   /** Maps a file's stem to its path, because the extension depends on the response. */
   paths?: Map<string, string>;
-  signalsByStem: Map<string, (AbortSignal | undefined)[]>;
   bytesUntilTrim: number;
 };
 
@@ -40,9 +42,9 @@ export async function getCachedImagePath(
   const cache = getCache(fileStore);
   const stem = getStem(url, isThumbnail);
 
-  async function downloadToCache() {
-    const isAbandoned = cache.signalsByStem.get(stem)?.every((caller) => caller?.aborted);
-    const image = isAbandoned ? null : await downloadImage(dependencies, url);
+  async function downloadToCache(): Promise<DownloadResult> {
+    if (signal?.aborted) return SKIPPED;
+    const image = await downloadImage(dependencies, url);
     if (!image) return null;
     cache.bytesUntilTrim -= image.bytes.length;
     if (cache.bytesUntilTrim <= 0) {
@@ -60,11 +62,13 @@ export async function getCachedImagePath(
     // Trimming and the operating system delete files without updating `paths`.
     if (path && (await fileStore.getInfo(path))) return path;
     cache.paths.delete(stem);
-    cache.signalsByStem.set(stem, [...(cache.signalsByStem.get(stem) ?? []), signal]);
     const task = { key: stem, host: getDomain(url), priority: isThumbnail ? 0 : 1 };
-    return await cache.queue
-      .addTask(task, downloadToCache)
-      .finally(() => cache.signalsByStem.delete(stem));
+    // A task that this call joins is skipped if the call that queued it has aborted.
+    while (!signal?.aborted) {
+      const result = await cache.queue.addTask(task, downloadToCache);
+      if (result !== SKIPPED) return result;
+    }
+    return null;
   } catch (error) {
     logger.logWarning(`getCachedImagePath failed for stem ${stem}`, error);
     return null;
@@ -73,8 +77,7 @@ export async function getCachedImagePath(
 
 function getCache(fileStore: FileStore): ImageCache {
   const cache = caches.get(fileStore) ?? {
-    queue: createHostQueue<string | null>(IMAGE_QUEUE_LIMITS),
-    signalsByStem: new Map(),
+    queue: createHostQueue<DownloadResult>(IMAGE_QUEUE_LIMITS),
     bytesUntilTrim: 0,
   };
   caches.set(fileStore, cache);

@@ -1,7 +1,7 @@
 /** Applies each ReaderCommand. */
 export const COMMAND_SCRIPT = `
 const REVEAL_TIMEOUT_MS = 300;
-const MIN_PROSE_CELL_LENGTH = 60;
+const MIN_PROSE_CELL_LENGTH = 40;
 
 let shownArticleId = null;
 let imageUris = new Map();
@@ -71,6 +71,7 @@ const COMMANDS = {
       document.body.classList.remove("ready");
       isToolbarHidden = false;
     }
+    COMMANDS.clearSelection();
     content.replaceChildren(parseContent(html));
     applyImageUris();
     indexBlocks(isNewArticle ? position : null);

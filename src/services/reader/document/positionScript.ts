@@ -45,8 +45,13 @@ function indexBlocks(position) {
 
 function measureBlocks() {
   const origin = header.getBoundingClientRect().top;
-  const tops = blocks.map((block) => block.getBoundingClientRect().top);
-  blockTops = [...tops, content.getBoundingClientRect().bottom].map((top) => top - origin);
+  // A block without a box reports a top of 0, so it takes the top of the block after it.
+  const tops = [content.getBoundingClientRect().bottom];
+  for (const block of [...blocks].reverse()) {
+    const { top, height } = block.getBoundingClientRect();
+    tops.push(Math.min(height > 0 ? top : Infinity, tops.at(-1)));
+  }
+  blockTops = tops.reverse().map((top) => top - origin);
 }
 
 function interpolateValue(value, inputs, outputs) {

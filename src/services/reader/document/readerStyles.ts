@@ -40,6 +40,8 @@ ul, ol { padding-inline-start: 1.3em }
 ol { padding-inline-start: calc(0.9em + var(--digitCount, 1) * 0.6em) }
 li { margin-bottom: 0.35em }
 li > :is(p, ul, ol) { margin: 0.35em 0 }
+ol:has(> li[id]) { font-size: max(14px, 0.84rem) }
+li cite { font-style: inherit }
 li::marker { color: var(--textMuted) }
 dd { margin: 0 0 0.5em; margin-inline-start: 1em }
 blockquote { padding-inline-start: 0.9em; border-inline-start: 3px solid var(--accent); font-style: var(--quoteStyle) }
@@ -74,12 +76,13 @@ code, kbd, samp, pre { font-family: ui-monospace, Menlo, monospace; font-size: 0
 code, kbd { padding: 0.1em 0.3em; border-radius: 5px; background: var(--surfaceMuted) }
 pre { padding: 0.9em 1em; border-radius: 12px; background: var(--surfaceMuted); font-size: var(--smallSize); line-height: 1.5; direction: ltr; tab-size: 2 }
 pre code { padding: 0; font-size: inherit }
-pre, table, math[display="block"] { max-width: 100%; overflow-x: auto; overflow-y: hidden }
+pre, table, math[display="block"], :is(p, dd):has(math) { overflow-x: auto; overflow-y: hidden }
 math[display="block"] { margin: 0.6em 0; padding: 0.2em 0 }
-table { display: block; border-collapse: collapse; font: max(13px, 0.78rem) / 1.45 var(--sans); font-variant-numeric: tabular-nums }
+table { display: block; margin-inline: calc(-1 * var(--margin)); padding-inline: var(--margin); border-collapse: collapse; font: max(13px, 0.78rem) / 1.45 var(--sans) }
 caption { margin: 0 0 0.5em }
 th, td { padding: 0.55em 0.7em; border: 1px solid var(--border); text-align: start; vertical-align: top }
 th { background: var(--surfaceMuted) }
-td.prose { min-width: 13em }
+td.prose { min-width: 11em; overflow-wrap: anywhere }
 td figure { margin: 0 }
+td figure img { border-radius: 0 }
 `;
