@@ -71,17 +71,21 @@ export async function selectEntryKeys(
   return rows.map((row) => ({ ...row, isPruned: row.isPruned === 1 }));
 }
 
-/** Also updates the copies in other feeds, and returns the ids of all changed articles. */
+/** Also updates the copies in other feeds, and returns the ids of all copies. */
 export async function updateStoryReadState(
   executor: SqlExecutor,
   articleId: string,
   read: boolean,
 ): Promise<string[]> {
+  const isCopy = "storyKey = (SELECT storyKey FROM feedArticles WHERE id = ?)";
   const rows = await executor.getRows<{ id: string }>(
-    `UPDATE feedArticles SET read = 1 - read
-     WHERE read <> ? AND storyKey = (SELECT storyKey FROM feedArticles WHERE id = ?) RETURNING id`,
-    [Number(read), articleId],
+    `SELECT id FROM feedArticles WHERE ${isCopy}`,
+    [articleId],
   );
+  await executor.runStatement(`UPDATE feedArticles SET read = ? WHERE ${isCopy}`, [
+    Number(read),
+    articleId,
+  ]);
   return rows.map((row) => row.id);
 }
 

@@ -27,7 +27,7 @@ export function FeedArticlesScreen({ route, navigation }: ScreenProps<"FeedArtic
   const markScopeRead = useMarkAllRead(scope, latestRowId);
   const feed = scope.feedId ? summary?.feeds[0] : undefined;
   const unreadCount = summary?.unreadCount ?? 0;
-  const pages = query.isError ? undefined : query.data?.pages;
+  const pages = query.isError ? undefined : query.currentData?.pages;
   const filterChips = [
     {
       filter: "unread",
@@ -47,9 +47,7 @@ export function FeedArticlesScreen({ route, navigation }: ScreenProps<"FeedArtic
     if (pages[0]?.articles.length === 0) {
       const showAll = () => loadList("all");
       return (
-        !query.isFetching && (
-          <NoArticlesMessage filter={listKey.filter} onShowAll={showAll} onRefresh={refreshScope} />
-        )
+        <NoArticlesMessage filter={listKey.filter} onShowAll={showAll} onRefresh={refreshScope} />
       );
     }
     const loadNextPage = () => query.hasNextPage && query.fetchNextPage();

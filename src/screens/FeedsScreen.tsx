@@ -10,17 +10,17 @@ import { ScreenLayout } from "../components/ScreenLayout";
 import { QueryFallback, StatusMessage } from "../components/StatusMessage";
 import { useFeedRefresh } from "../hooks/feeds/useFeedRefresh";
 import { useScopeSummary } from "../hooks/feeds/useScopeSummary";
+import { useSubscriptions } from "../hooks/feeds/useSubscriptions";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useDependencies } from "../hooks/useDependencies";
 import { exportOpml } from "../services/feeds/exportOpml";
 import { pickAndImportOpml } from "../services/feeds/importOpml";
-import { useListSubscriptionsQuery } from "../store/feeds/feedsApi";
 import type { OpmlImportReport } from "../types/feeds";
 import type { ScreenProps } from "../types/navigation";
 
 export function FeedsScreen({ navigation }: ScreenProps<"FeedList">) {
   const dependencies = useDependencies();
-  const query = useListSubscriptionsQuery();
+  const query = useSubscriptions();
   const feeds = useScopeSummary({})?.feeds ?? [];
   const hasFeeds = feeds.length > 0;
   const { progress, refreshScope, refreshDue } = useFeedRefresh({});

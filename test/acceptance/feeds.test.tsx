@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { refreshFeeds } from "../../src/services/feeds/refreshFeeds";
 import { createExternalFile, createTestDependencies } from "../createTestDependencies";
@@ -192,7 +192,7 @@ describe("the article list", () => {
     await pressControl("Save");
     await screen.findByText("Saved to library");
 
-    await pressControl("Saved");
+    await act(async () => void fireEvent.press(screen.getByLabelText("Saved")));
 
     await expectRows("Swifts, Field Notes, unread, saved");
   });

@@ -4,6 +4,8 @@ import { afterAll, beforeAll, expect, it } from "vitest";
 import { launchChromium } from "./launchChromium";
 import { chooseFiles, getControl, getVisibleText, openPreview } from "./previewPage";
 
+const SWIPE_STEP_COUNT = 15;
+
 let browser: Browser;
 
 beforeAll(async () => {
@@ -13,7 +15,7 @@ beforeAll(async () => {
 afterAll(() => browser.close());
 
 async function openArticlesOf(address: string): Promise<Page> {
-  const page = await openPreview(browser);
+  const page = await openPreview(browser, { hasTouch: true });
   await getControl(page, "Feeds", "tab").click();
   await getControl(page, "Add feed").click();
   await getControl(page, "Site or feed address", "textbox").fill(address);
@@ -25,12 +27,18 @@ async function openArticlesOf(address: string): Promise<Page> {
   return page;
 }
 
+/** Uses touch events, because a browser turns a mouse drag within one element into a click. */
 async function swipeRow(page: Page, row: Locator, distance: number) {
   await row.hover();
   const { x, y, width, height } = await row.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 20 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints: [{ x: x + width / 2 + (distance * step) / SWIPE_STEP_COUNT, y: y + height / 2 }],
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
 it("follows a site by its domain and shows an article's image from the cache", async () => {

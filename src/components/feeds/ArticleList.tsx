@@ -25,7 +25,7 @@ type ArticleListProps = {
 /** The articles of each day in one card, under the day's heading. */
 export function ArticleList({ listKey, pages, onEndReached, onRefresh }: ArticleListProps) {
   const { getNow } = useDependencies();
-  const listRef = useListScrollReset<Cell>(listKey.snapshotId);
+  const listRef = useListScrollReset<Cell>();
   const padding = useListPadding();
   const cells = useMemo(() => pages.flatMap(listCells), [pages]);
 

@@ -39,7 +39,7 @@ export function ArticlePreview({ article }: { article: FeedArticleSummary }) {
             {summary}
           </Typography>
         ) : null}
-        <Row gap="xs" isWrapping>
+        <Row gap="sm" isWrapping>
           <Typography variant="caption" color="textMuted">
             {describeArticle(article, getNow())}
           </Typography>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useDependencies } from "../../hooks/useDependencies";
+import { useCurrentTime } from "../../hooks/feeds/useCurrentTime";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { describeLastRefresh, describeProgress } from "../../services/feeds/feedLabels";
 import { joinDetails } from "../../services/format";
@@ -18,11 +18,11 @@ type FeedTitleBarProps = PropsWithChildren<{
 
 /** A TitleBar with the refresh state of `feeds`. Its height is the same during a refresh. */
 export function FeedTitleBar({ feeds = [], progress, ...props }: FeedTitleBarProps) {
-  const { getNow } = useDependencies();
+  const now = useCurrentTime();
   const isOnline = useIsOnline();
   const subtitle = progress
     ? describeProgress(progress)
-    : joinDetails(!isOnline && "Offline", describeLastRefresh(feeds, getNow()));
+    : joinDetails(!isOnline && "Offline", describeLastRefresh(feeds, now));
   return (
     <View>
       <TitleBar {...props} subtitle={feeds.length > 0 ? subtitle : undefined} />

@@ -1,5 +1,5 @@
+import { useSubscriptions } from "../../hooks/feeds/useSubscriptions";
 import { MAX_GROUP_NAME_LENGTH } from "../../services/feeds/feedGroups";
-import { useListSubscriptionsQuery } from "../../store/feeds/feedsApi";
 import { Chip } from "../Chip";
 import { Row } from "../Flex";
 import { TextField } from "../TextField";
@@ -8,7 +8,7 @@ type GroupFieldProps = { groupName: string; onChange: (groupName: string) => voi
 
 /** Takes a new group's name, and offers the existing groups. */
 export function GroupField({ groupName, onChange }: GroupFieldProps) {
-  const groups = useListSubscriptionsQuery().data?.groups ?? [];
+  const groups = useSubscriptions().data?.groups ?? [];
   const chips = groups.map(({ name }) => (
     <Chip
       key={name}

@@ -1,8 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useListScrollReset } from "../../hooks/useListScrollReset";
+import { useSetting } from "../../hooks/useSetting";
 import { SPACE } from "../../theme/tokens";
 import type { FeedGroup, Subscription, SubscriptionList } from "../../types/feeds";
 import { GroupedCell } from "../RowGroup";
@@ -21,34 +22,11 @@ type SubscriptionListViewProps = { subscriptions: SubscriptionList; onRefresh: (
 export function SubscriptionListView({ subscriptions, onRefresh }: SubscriptionListViewProps) {
   const listRef = useListScrollReset<Cell>();
   const padding = useListPadding();
-  const [collapsedNames, setCollapsedNames] = useState<string[]>([]);
+  const [collapsedNames] = useSetting("collapsedFeedGroups");
   const cells = useMemo(
     () => listCells(subscriptions, collapsedNames),
     [subscriptions, collapsedNames],
   );
-
-  function toggleGroup(name: string) {
-    const otherNames = collapsedNames.filter((otherName) => otherName !== name);
-    setCollapsedNames(collapsedNames.includes(name) ? otherNames : [...otherNames, name]);
-  }
-
-  function renderCell({ item: cell }: { item: Cell }) {
-    return (
-      <View style={cell.isLast && styles.lastCell}>
-        <GroupedCell isFirst={cell.isFirst} isLast={cell.isLast}>
-          {cell.type === "all" && <AllArticlesRow unreadCount={cell.unreadCount} />}
-          {cell.type === "group" && (
-            <FeedGroupRow
-              group={cell.group}
-              isCollapsed={collapsedNames.includes(cell.key)}
-              onToggle={() => toggleGroup(cell.key)}
-            />
-          )}
-          {cell.type === "feed" && <SubscriptionRow feed={cell.feed} />}
-        </GroupedCell>
-      </View>
-    );
-  }
 
   return (
     <FlashList
@@ -84,6 +62,18 @@ function listCells(subscriptions: SubscriptionList, collapsedNames: string[]): C
       isFirst: index === 0,
       isLast: index === card.length - 1,
     })),
+  );
+}
+
+function renderCell({ item: cell }: { item: Cell }) {
+  return (
+    <View style={cell.isLast && styles.lastCell}>
+      <GroupedCell isFirst={cell.isFirst} isLast={cell.isLast}>
+        {cell.type === "all" && <AllArticlesRow unreadCount={cell.unreadCount} />}
+        {cell.type === "group" && <FeedGroupRow group={cell.group} />}
+        {cell.type === "feed" && <SubscriptionRow feed={cell.feed} />}
+      </GroupedCell>
+    </View>
   );
 }
 

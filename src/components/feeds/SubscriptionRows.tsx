@@ -2,6 +2,7 @@ import { memo, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useSetting } from "../../hooks/useSetting";
 import { formatCount } from "../../services/format";
 import { SPACE, TOUCH_TARGET } from "../../theme/tokens";
 import type { FeedGroup, FeedScope, Subscription } from "../../types/feeds";
@@ -32,10 +33,11 @@ export function AllArticlesRow({ unreadCount }: { unreadCount: number }) {
   );
 }
 
-type FeedGroupRowProps = { group: FeedGroup; isCollapsed: boolean; onToggle: () => void };
-
-export function FeedGroupRow({ group, isCollapsed, onToggle }: FeedGroupRowProps) {
+export const FeedGroupRow = memo(function FeedGroupRow({ group }: { group: FeedGroup }) {
   const { name, unreadCount, feeds } = group;
+  const [collapsedNames, setCollapsedNames] = useSetting("collapsedFeedGroups");
+  const isCollapsed = collapsedNames.includes(name);
+  const otherNames = collapsedNames.filter((otherName) => otherName !== name);
   const failedCount = isCollapsed ? feeds.filter((feed) => feed.status === "error").length : 0;
   return (
     <Row style={styles.row}>
@@ -43,7 +45,7 @@ export function FeedGroupRow({ group, isCollapsed, onToggle }: FeedGroupRowProps
         <IconButton
           icon={isCollapsed ? "chevron-forward" : "chevron-down"}
           label={`${isCollapsed ? "Expand" : "Collapse"} ${name}`}
-          onPress={onToggle}
+          onPress={() => setCollapsedNames(isCollapsed ? otherNames : [...otherNames, name])}
         />
       </View>
       <ScopeLink
@@ -55,7 +57,7 @@ export function FeedGroupRow({ group, isCollapsed, onToggle }: FeedGroupRowProps
       <GroupMenuButton group={group} />
     </Row>
   );
-}
+});
 
 export const SubscriptionRow = memo(function SubscriptionRow({ feed }: { feed: Subscription }) {
   const { id: feedId, title, unreadCount, lastError } = feed;

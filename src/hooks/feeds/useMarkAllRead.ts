@@ -13,6 +13,10 @@ export function useMarkAllRead(scope: FeedScope, latestRowId?: number) {
   const reportError = useErrorReporter();
   const [markScopeRead] = useAsyncAction(async () => {
     const stories = await markAllRead(dependencies, { scope, latestRowId });
+    if (stories.storyCount === 0) {
+      showToast({ message: "Everything listed is already read" });
+      return;
+    }
     showToast({
       message: `Marked ${formatCount(stories.storyCount, "article")} as read`,
       action: {

@@ -1,11 +1,11 @@
-import { useListSubscriptionsQuery } from "../../store/feeds/feedsApi";
 import type { FeedScope, Subscription } from "../../types/feeds";
+import { useSubscriptions } from "./useSubscriptions";
 
 type ScopeSummary = { title: string; unreadCount: number; feeds: Subscription[] };
 
 /** Returns undefined while loading, and null when the feed or group no longer exists. */
 export function useScopeSummary({ feedId, groupName }: FeedScope): ScopeSummary | null | undefined {
-  const { data } = useListSubscriptionsQuery();
+  const { data } = useSubscriptions();
   if (!data) return undefined;
   if (groupName !== undefined) {
     const group = data.groups.find(({ name }) => name === groupName);

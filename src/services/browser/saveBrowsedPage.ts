@@ -1,7 +1,7 @@
 import type { ExtractedPage } from "../../types/articles";
 import type { Dependencies } from "../../types/dependencies";
 import type { SaveResult } from "../../types/items";
-import { getFeedArticleBody } from "../feeds/getFeedArticleBody";
+import { getFeedArticleBody } from "../feeds/articleBody";
 import { saveFeedArticle } from "../feeds/saveFeedArticle";
 import { requireItem } from "../items/getItem";
 import { notifyLibraryChange } from "../items/itemWrites";

@@ -6,7 +6,7 @@ import type { Feed } from "../../types/feeds";
 import { downloadLink } from "../links/downloadLink";
 import { assertOnline, isInterrupted } from "../network/fetchResource";
 import { queueFeedTask, waitForAll } from "./feedTasks";
-import { getFeedArticleBody } from "./getFeedArticleBody";
+import { getFeedArticleBody } from "./articleBody";
 import { getArticleLink, getFeedArticle } from "./listFeedArticles";
 
 const MAX_PAGES_PER_REFRESH = 25;

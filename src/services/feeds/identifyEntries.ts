@@ -1,3 +1,4 @@
+import { removeNulCharacters } from "../../database/parameters";
 import type { EntryKey, FeedEntry } from "../../types/feeds";
 import { groupByKey } from "../arrays";
 import { hashText } from "../hashText";
@@ -43,7 +44,8 @@ function identifyEntry(entry: FeedEntry): IncomingEntry {
   const linkHash = hashToInteger(address);
   // Without a link or title, only its text tells an entry from others of the same date.
   const heading = title || (link ? "" : (summary ?? ""));
-  const guid = entry.guid ?? link ?? String(hashToInteger(`${heading} ${publishedAt}`));
+  const guid =
+    removeNulCharacters(entry.guid) ?? link ?? String(hashToInteger(`${heading} ${publishedAt}`));
   // Hashing all of the content would cost more than parsing it.
   const fingerprint = `${content.source.length} ${enclosureUrl?.length} ${summary ?? enclosureUrl ?? entry.imageUrl}`;
   return {

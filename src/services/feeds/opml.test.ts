@@ -35,6 +35,12 @@ it("reads xmlurl in lowercase", () => {
   );
 });
 
+it("reads the address after a long and an unquoted attribute", () => {
+  const xml = `<outline description="${"a".repeat(20_000)}" type=rss xmlUrl="a"/>`;
+
+  expect(parseBody(xml)).toMatchObject([{ feedUrl: "a" }]);
+});
+
 it("puts a nested feed in its innermost group", () => {
   const feeds = parseBody(`<outline text="News">
       <outline text="Empty"/>

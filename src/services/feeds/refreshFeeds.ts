@@ -73,18 +73,22 @@ async function refreshFeed(dependencies: Dependencies, feed: Feed, signal?: Abor
     if (await isInterrupted(dependencies, signal)) return;
     outcome = { download: null, error };
   }
-  const articleIds = await commitOutcome(dependencies, feed, outcome);
-  dependencies.notifyChange({ table: "feeds", ids: [feed.id] });
-  if (articleIds.length > 0) dependencies.notifyChange({ table: "feedArticles", ids: articleIds });
+  try {
+    await commitOutcome(dependencies, feed, outcome);
+  } catch (error) {
+    // Otherwise the feed would stay due, and every run of the due jobs would download it again.
+    await commitOutcome(dependencies, feed, { download: null, error: outcome.error ?? error });
+    throw error;
+  }
 }
 
 /** The validators and the entries share a transaction, or a 304 could hide entries that were lost. */
-function commitOutcome(
+async function commitOutcome(
   dependencies: Dependencies,
   { id: feedId, feedUrl }: Feed,
   { download, error }: RequestOutcome,
-): Promise<string[]> {
-  return dependencies.database.runTransaction(async (transaction) => {
+): Promise<void> {
+  const articleIds = await dependencies.database.runTransaction(async (transaction) => {
     // The user can edit or remove the feed during the request.
     const feed = await selectFeed(transaction, feedId);
     if (feed?.feedUrl !== feedUrl) return [];
@@ -95,4 +99,6 @@ function commitOutcome(
     await updateFeeds(transaction, { feedId }, changes);
     return download ? storeEntries(dependencies, transaction, feedId, download.entries) : [];
   });
+  dependencies.notifyChange({ table: "feeds", ids: [feedId] });
+  if (articleIds.length > 0) dependencies.notifyChange({ table: "feedArticles", ids: articleIds });
 }

@@ -13,6 +13,7 @@ import {
 } from "../../../test/fixtures/feedFixtures";
 import { selectArticleHtml } from "../../database/articles";
 import { deleteItemRows, selectItem } from "../../database/items";
+import { processPendingLinks } from "../links/processPendingLinks";
 import { saveLink } from "../links/saveLink";
 import { saveFeedArticle } from "./saveFeedArticle";
 
@@ -47,6 +48,18 @@ it("stores the entry's sanitized text while offline", async () => {
   const { itemId } = await saveFeedArticle(dependencies, articleId);
 
   expect(await selectArticleHtml(dependencies.database, itemId)).toBe("<p>Low at noon.</p>");
+});
+
+it.each([
+  ["longer", "The page explains the whole tide table in detail. ".repeat(30), "The page explains"],
+  ["empty", "", "Low at noon."],
+])("keeps the longer text after fetching a page that is %s", async (_length, text, expected) => {
+  dependencies.httpFetcher.setResponse(ITEM.link, { body: `<article><p>${text}</p></article>` });
+  const { itemId } = await saveFeedArticle(dependencies, articleId);
+
+  await processPendingLinks(dependencies);
+
+  expect(await selectArticleHtml(dependencies.database, itemId)).toContain(expected);
 });
 
 it("returns the item of a link that the user captured", async () => {

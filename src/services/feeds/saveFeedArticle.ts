@@ -3,7 +3,7 @@ import type { SaveResult } from "../../types/items";
 import { notifyLibraryChange, updateItem } from "../items/itemWrites";
 import { upsertLink } from "../links/saveLink";
 import { getArticleTitle } from "./feedLabels";
-import { getFeedArticleBody } from "./getFeedArticleBody";
+import { getFeedArticleBody } from "./articleBody";
 import { getArticleLink, getFeedArticle } from "./listFeedArticles";
 
 /**

@@ -1,4 +1,4 @@
-import { getReaderArticle } from "../../services/feeds/getFeedArticleBody";
+import { getReaderArticle } from "../../services/feeds/articleBody";
 import {
   countNewArticles,
   getArticleSummaries,

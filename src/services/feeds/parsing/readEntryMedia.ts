@@ -4,6 +4,7 @@ import { readAttribute, type XmlElement } from "./xmlElements";
 
 const IMAGE_FIELDS = ["media:thumbnail", "itunes:image"];
 const IMAGE_EXTENSION_PATTERN = /\.(jpe?g|png|gif|webp|avif)(\?|$)/i;
+const PLAYABLE_EXTENSION_PATTERN = /\.(mp[34]|m4[av]|mov|og[gv]|webm)(\?|$)/i;
 const MAX_AVATAR_WIDTH = 64;
 const PREFERRED_WIDTH = 240;
 
@@ -36,9 +37,11 @@ function isAttachment({ name, attributes }: XmlElement): boolean {
 function isImage({ name, attributes }: XmlElement): boolean {
   if (IMAGE_FIELDS.includes(name)) return true;
   const type = attributes.medium || attributes.type;
-  return type
-    ? type.startsWith("image")
-    : IMAGE_EXTENSION_PATTERN.test(attributes.url ?? attributes.href ?? "");
+  if (type) return type.startsWith("image");
+  const url = attributes.url ?? attributes.href ?? "";
+  return name === "media:content"
+    ? !PLAYABLE_EXTENSION_PATTERN.test(url)
+    : IMAGE_EXTENSION_PATTERN.test(url);
 }
 
 function isAvatar(element: XmlElement): boolean {

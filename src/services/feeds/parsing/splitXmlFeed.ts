@@ -45,7 +45,7 @@ export function* splitXmlFeed(xml: string): Steps<{ feed: XmlSection; entries: X
   for (let tagCount = 1; unclosedCount <= MAX_UNCLOSED_FIELDS; tagCount += 1) {
     if (tagCount % TAGS_PER_STEP === 0) yield;
     const tag = readNextTag(xml, index);
-    if (!tag) break;
+    if (!tag) throw new AppError("feed_truncated", `root element <${root.name}> is never closed`);
     if (tag.kind === "end" && tag.name === root.name) return { feed, entries };
     index = tag.endIndex;
     const name = getFieldName(tag.name);
@@ -64,7 +64,10 @@ export function* splitXmlFeed(xml: string): Steps<{ feed: XmlSection; entries: X
       if (innerXml !== "") index += 1;
     }
   }
-  throw new AppError("feed_truncated", `root element <${root.name}> is never closed`);
+  throw new AppError(
+    "feed_truncated",
+    `unclosedCount exceeds MAX_UNCLOSED_FIELDS ${MAX_UNCLOSED_FIELDS}`,
+  );
 }
 
 function findRootTag(xml: string): Tag {

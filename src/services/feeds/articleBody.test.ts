@@ -7,7 +7,7 @@ import {
 import { FEED_URL, listArticles } from "../../../test/fixtures/feedFixtures";
 import { HOUR_MS } from "../limits";
 import { loadFullArticle } from "./fullText";
-import { getFeedArticleBody } from "./getFeedArticleBody";
+import { getFeedArticleBody } from "./articleBody";
 import { refreshDueFeeds } from "./refreshFeeds";
 import { editFeed, followFeed } from "./subscriptions";
 
