@@ -47,7 +47,11 @@ export function SwipeRow({ leftAction, rightAction, children }: SwipeRowProps) {
         scheduleOnRN(triggerAction, offset.get());
       offset.set(withSpring(0, SPRING));
     });
-  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+    // The end of a swipe must not also press the row.
+    pointerEvents: offset.get() === 0 ? "auto" : "none",
+  }));
 
   return (
     <GestureDetector gesture={gesture}>
