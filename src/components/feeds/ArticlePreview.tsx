@@ -34,7 +34,7 @@ export function ArticlePreview({ article }: { article: FeedArticleSummary }) {
         >
           {getArticleTitle(article)}
         </Typography>
-        {title && summary ? (
+        {title && summary && summary !== title ? (
           <Typography variant="caption" color="textMuted" numberOfLines={imageUrl ? 1 : 2}>
             {summary}
           </Typography>

@@ -1,4 +1,4 @@
-import { escapeText } from "entities";
+import { decodeHTMLStrict, escapeText } from "entities";
 
 import { AppError } from "../../../types/errors";
 import type { EntryContent, FeedEntry, ParsedFeed } from "../../../types/feeds";
@@ -66,7 +66,9 @@ function readEntry(item: JsonObject, feedUrl: string, feedAuthor: string | null)
 }
 
 function readTitle(parent: JsonObject): string {
-  return collapseWhitespace(takePrefix(readString(parent.title) ?? "", MAX_TITLE_LENGTH));
+  const title = takePrefix(readString(parent.title) ?? "", MAX_TITLE_LENGTH);
+  // Titles are plain text by the specification, but WordPress writes entities into them.
+  return collapseWhitespace(decodeHTMLStrict(title));
 }
 
 function readAuthor(parent: JsonObject): string | null {
