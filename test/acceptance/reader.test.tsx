@@ -1,8 +1,10 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { AppState, PixelRatio } from "react-native";
 
+import { HomeTabs } from "../../src/navigation/HomeTabs";
 import { findSavedItem } from "../../src/services/browser/findSavedItem";
 import { requireItem } from "../../src/services/items/getItem";
+import { saveLink } from "../../src/services/links/saveLink";
 import { PALETTES } from "../../src/theme/tokens";
 import { createTestDependencies } from "../createTestDependencies";
 import {
@@ -16,11 +18,19 @@ import { findControl, pressControl, renderApp } from "../renderApp";
 const READ_BUTTON = /^(Read|Continue reading)$/;
 const LINK = { url: "https://example.com/ferries", label: "the ferries" };
 
+type Library = Awaited<ReturnType<typeof createLibraryWithArticle>>;
+
 async function findArticleText(text: string | RegExp) {
   return within(await screen.findByLabelText("Article")).findByText(text);
 }
 
-async function openReader(library?: Awaited<ReturnType<typeof createLibraryWithArticle>>) {
+async function renderReaderRoute({ dependencies, itemId }: Library) {
+  await renderApp(dependencies);
+  const { navigation } = screen.UNSAFE_getByType(HomeTabs).props;
+  await act(async () => navigation.navigate("Reader", { itemId }));
+}
+
+async function openReader(library?: Library) {
   const { dependencies, itemId } = library ?? (await createLibraryWithArticle());
   const { reader } = dependencies.webViews;
   await renderApp(dependencies);
@@ -239,5 +249,32 @@ it("keeps the article when Fetch again fails", async () => {
   await pressControl("Fetch again");
 
   await screen.findByText("example.com has nothing at this address (404).");
+  expect(await findArticleText(/Paragraph 8/)).toBeOnTheScreen();
+});
+
+it("waits for a connection, then shows a pending article", async () => {
+  const dependencies = createTestDependencies();
+  dependencies.networkMonitor.setOnline(false);
+  dependencies.httpFetcher.setResponse(ARTICLE_URL, { body: createArticlePage() });
+  const { itemId } = await saveLink(dependencies, { url: ARTICLE_URL, title: "Night trains" });
+  await renderReaderRoute({ dependencies, itemId });
+  await findControl("Waiting for a connection", "heading");
+
+  await act(async () => dependencies.networkMonitor.setOnline(true));
+
+  expect(await findArticleText(/Paragraph 8/)).toBeOnTheScreen();
+});
+
+it("offers the browser and Retry when extraction failed", async () => {
+  const { dependencies, itemId } = await createLibraryWithArticle(
+    "<p>Please enable JavaScript to continue.</p>",
+  );
+  await renderReaderRoute({ dependencies, itemId });
+  await findControl("Couldn't extract article", "heading");
+  await findControl("Open in browser");
+  dependencies.httpFetcher.setResponse(ARTICLE_URL, { body: createArticlePage() });
+
+  await pressControl("Retry");
+
   expect(await findArticleText(/Paragraph 8/)).toBeOnTheScreen();
 });

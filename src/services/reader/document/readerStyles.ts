@@ -49,6 +49,8 @@ blockquote { padding-inline-start: 0.9em; border-inline-start: 3px solid var(--a
 hr { width: 4em; margin: 1.8rem auto; border: 0; border-top: 1px solid var(--textMuted); opacity: 0.5 }
 mark { background: var(--highlight); color: inherit }
 sup, sub { font-size: 0.72em; line-height: 0 }
+/* A word joiner keeps a footnote marker on the line of its word. */
+sup::before { content: "\\2060" }
 
 a, img { -webkit-touch-callout: none; -webkit-user-drag: none }
 a[href] { color: var(--primary); text-decoration-thickness: 1px; text-underline-offset: 0.18em }
