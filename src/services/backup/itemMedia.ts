@@ -23,7 +23,8 @@ export function listMediaPaths(item: ItemRecord): string[] {
       throw createUnsafePathError(path);
     }
   }
-  return removeDuplicates(paths);
+  // Callers keep the paths of a whole library, and a substring can keep its article in memory.
+  return structuredClone(removeDuplicates(paths));
 }
 
 /** Returns `item` without its references to `paths`. */
