@@ -4,7 +4,7 @@ import { encodeRows, insertRows, JSON_LIST } from "./parameters";
 
 const SEARCH_TABLE_COLUMNS = {
   titleSearch: ["title", "tags", "domain"],
-  contentSearch: ["title", "tags", "url", "excerpt", "quoteSource", "notes", "body", "articleText"],
+  contentSearch: ["title", "url", "excerpt", "quoteSource", "notes", "body", "articleText"],
 } as const;
 
 export type SearchTable = keyof typeof SEARCH_TABLE_COLUMNS;
@@ -43,13 +43,10 @@ export async function replaceSearchDocuments(executor: SqlExecutor, documents: S
   }
 }
 
-/** Replaces the `tags` column inside SQLite, so article text does not pass through JavaScript. */
 export async function updateSearchTags(executor: SqlExecutor, documents: TagDocument[]) {
-  for (const table of Object.keys(SEARCH_TABLE_COLUMNS)) {
-    await executor.runStatement(
-      `UPDATE ${table} SET tags = document.value ->> 1
-       FROM json_each(?) AS document WHERE ${table}.rowid = document.value ->> 0`,
-      [encodeRows(documents, ["rowId", "tags"])],
-    );
-  }
+  await executor.runStatement(
+    `UPDATE titleSearch SET tags = document.value ->> 1
+     FROM json_each(?) AS document WHERE titleSearch.rowid = document.value ->> 0`,
+    [encodeRows(documents, ["rowId", "tags"])],
+  );
 }

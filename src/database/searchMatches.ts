@@ -9,41 +9,43 @@ import {
 import { encodeRows, JSON_LIST } from "./parameters";
 import type { SearchTable } from "./searchIndex";
 
-export type SearchTier = {
-  table: SearchTable;
-  expression: string;
-  /** Rows of `titleSearch` that match this expression belong to an earlier tier. */
-  excludedExpression?: string;
-};
+export type MatchQuery = { table: SearchTable; expression: string };
+
+/** The rows of one query that match one query of each `required` group, and none of `excluded`. */
+export type SearchTier = MatchQuery & { required?: MatchQuery[][]; excluded?: MatchQuery[] };
 
 /** Returns the newest `limit` matches below `beforeRowId`, most relevant first. */
 export async function selectRankedRowIds(
   executor: SqlExecutor,
-  { table, expression, excludedExpression }: SearchTier,
+  { table, expression, required = [], excluded = [] }: SearchTier,
   { filter, beforeRowId, limit }: { filter: SearchFilter; beforeRowId: number; limit: number },
 ): Promise<number[]> {
-  const terms = createFilterTerms(filter);
+  const filterTerms = createFilterTerms(filter);
+  const rowId = `${table}.rowid`;
   const join =
-    terms.parameters.length > 0 ? `CROSS JOIN items ON items.rowId = ${table}.rowid` : "";
-  const exclusion = excludedExpression
-    ? `${table}.rowid NOT IN (SELECT rowid FROM titleSearch(?))`
-    : "true";
-  // FTS5 uses a rowid bound only if it is an integer, and drivers bind large numbers as REAL.
+    filterTerms.parameters.length > 0 ? `CROSS JOIN items ON items.rowId = ${rowId}` : "";
+  const terms = [
+    `${table} MATCH ?`,
+    // FTS5 uses a rowid bound only if it is an integer, and iOS binds every number as REAL.
+    `${rowId} < CAST(? AS INTEGER)`,
+    filterTerms.sql,
+    // The unary plus stops the planner from running MATCH again for each row of the subquery.
+    ...required.map((group) => `+${rowId} IN (${group.map(createSubquery).join(" UNION ALL ")})`),
+    ...excluded.map((query) => `${rowId} NOT IN (${createSubquery(query)})`),
+  ];
+  const subexpressions = [...required.flat(), ...excluded].map((query) => query.expression);
   const row = await executor.getFirstRow<{ rowIds: string }>(
     `SELECT json_group_array(matchId ORDER BY score, matchId DESC) AS rowIds FROM (
-       SELECT ${table}.rowid AS matchId, bm25(${table}) AS score FROM ${table} ${join}
-       WHERE ${table} MATCH ? AND ${table}.rowid < CAST(? AS INTEGER) AND ${terms.sql} AND ${exclusion}
-       ORDER BY ${table}.rowid DESC LIMIT ?
+       SELECT ${rowId} AS matchId, bm25(${table}) AS score FROM ${table} ${join}
+       WHERE ${terms.join(" AND ")} ORDER BY ${rowId} DESC LIMIT ?
      )`,
-    [
-      expression,
-      beforeRowId,
-      ...terms.parameters,
-      ...(excludedExpression ? [excludedExpression] : []),
-      limit,
-    ],
+    [expression, beforeRowId, ...filterTerms.parameters, ...subexpressions, limit],
   );
   return JSON.parse(row?.rowIds ?? "[]") as number[];
+}
+
+function createSubquery({ table }: MatchQuery): string {
+  return `SELECT rowid FROM ${table}(?)`;
 }
 
 /** Returns the items of `hits` in order. `content` includes the long texts only for a content match. */

@@ -26,23 +26,29 @@ export async function listNamedFiles(database) {
 }
 
 export async function expectCurrentSearchIndex(database) {
-  const storedRows = await readSearchRows(database);
+  const storedTokens = await readIndexedTokens(database);
   await database.runTransaction(async (transaction) => {
     await transaction.runStatement("DELETE FROM titleSearch");
-    await transaction.runStatement("DELETE FROM contentSearch");
+    await transaction.runStatement(
+      "INSERT INTO contentSearch (contentSearch) VALUES ('delete-all')",
+    );
     const items = await transaction.getRows("SELECT id FROM items");
     await reindexItems(
       transaction,
       items.map((item) => item.id),
     );
   });
-  expect(storedRows).toEqual(await readSearchRows(database));
+  expect(storedTokens).toEqual(await readIndexedTokens(database));
 }
 
-function readSearchRows(database) {
-  return Promise.all(
-    ["titleSearch", "contentSearch"].map((table) =>
-      database.getRows(`SELECT rowid, * FROM ${table} ORDER BY rowid`),
-    ),
-  );
+/** Returns every token in the index, with its row, column and position. */
+async function readIndexedTokens(database) {
+  const tokensByTable = {};
+  for (const table of ["titleSearch", "contentSearch"]) {
+    await database.runStatement(
+      `CREATE VIRTUAL TABLE IF NOT EXISTS temp.${table}Tokens USING fts5vocab(main, ${table}, instance)`,
+    );
+    tokensByTable[table] = await database.getRows(`SELECT * FROM ${table}Tokens`);
+  }
+  return tokensByTable;
 }

@@ -46,6 +46,14 @@ it("requires every word, in any field", async () => {
   expect(await searchTitles(dependencies, "soup lent")).toEqual(["Soup"]);
 });
 
+it("finds an item once when one word is its tag and another is in its text", async () => {
+  await saveNote(dependencies, "Soup", { body: "lentils", tagNames: ["recipes"] });
+  await saveNote(dependencies, "Salad", { body: "recipes with lentils", tagNames: ["recipes"] });
+  await saveNote(dependencies, "Bread", { body: "flour", tagNames: ["recipes"] });
+
+  expect(await searchTitles(dependencies, "recipes lentils")).toEqual(["Salad", "Soup"]);
+});
+
 it("finds a link by a percent-encoded word of its URL", async () => {
   await saveLink(dependencies, { url: "example.com/caf%C3%A9-guide", title: "Guide" });
 

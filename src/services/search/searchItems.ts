@@ -28,7 +28,7 @@ export async function searchItems(
       beforeRowId,
       limit: RANKING_WINDOW_SIZE,
     });
-    const isContentMatch = tier.table === "contentSearch";
+    const { isContentMatch } = tier;
     hits = [...hits, ...rowIds.map((rowId) => ({ rowId, isContentMatch }))];
     if (rowIds.length === RANKING_WINDOW_SIZE) {
       beforeRowId = Math.min(...rowIds);

@@ -1,4 +1,4 @@
-import type { SearchTier } from "../../database/searchMatches";
+import type { MatchQuery, SearchTier } from "../../database/searchMatches";
 import { normalizeSearchText } from "./normalizeSearchText";
 
 const TOKEN_PATTERN = /[\p{L}\p{N}\p{M}]+/gu;
@@ -15,21 +15,48 @@ export function parseSearchTerms(text: string): SearchTerm[] {
     .filter((tokens) => tokens !== null);
 }
 
-/** Returns disjoint FTS5 queries in rank order: titles, then tags and domains, then all text. */
-export function createSearchTiers(terms: SearchTerm[]): SearchTier[] {
-  // Tokens hold only letters, digits and marks, so a quoted phrase is never FTS5 syntax.
-  const phrases = terms.map((tokens) => `"${tokens.join(" ")}"`);
-  const prefixExpression = phrases.map((phrase) => `${phrase}*`).join(" ");
-  const titleExpression = `title : (${prefixExpression})`;
-  const lastToken = terms.flat().at(-1) ?? "";
-  const wildcard = lastToken.length >= MIN_CONTENT_PREFIX_LENGTH ? "*" : "";
+/**
+ * Returns disjoint sets of matches in rank order: all terms in the title; in the title, tags or
+ * domain; in the item's text; and last, some in its tags and the others in its text.
+ */
+export function createSearchTiers(
+  terms: SearchTerm[],
+): (SearchTier & { isContentMatch: boolean })[] {
+  const termQueries = terms.map((term, index) =>
+    createTermQueries(term, index === terms.length - 1),
+  );
+  const prefixes = termQueries.map(({ heading }) => heading.expression);
+  const phrases = termQueries.map(({ content }) => content.expression);
+  const heading: MatchQuery = { table: "titleSearch", expression: prefixes.join(" ") };
+  const content: MatchQuery = { table: "contentSearch", expression: phrases.join(" ") };
+  const titleExpression = `title : (${heading.expression})`;
   return [
-    { table: "titleSearch", expression: titleExpression },
-    { table: "titleSearch", expression: `(${prefixExpression}) NOT (${titleExpression})` },
+    { ...heading, expression: titleExpression, isContentMatch: false },
     {
-      table: "contentSearch",
-      expression: `${phrases.join(" ")}${wildcard}`,
-      excludedExpression: prefixExpression,
+      ...heading,
+      expression: `(${heading.expression}) NOT (${titleExpression})`,
+      isContentMatch: false,
+    },
+    { ...content, excluded: [heading], isContentMatch: true },
+    {
+      ...heading,
+      expression: `(tags : (${prefixes.join(" OR ")})) NOT (${heading.expression})`,
+      required: termQueries.map((queries) => [queries.heading, queries.content]),
+      excluded: [content],
+      isContentMatch: true,
     },
   ];
+}
+
+function createTermQueries(
+  term: SearchTerm,
+  isLast: boolean,
+): Record<"heading" | "content", MatchQuery> {
+  // Tokens hold only letters, digits and marks, so a quoted phrase is never FTS5 syntax.
+  const phrase = `"${term.join(" ")}"`;
+  const isContentPrefix = isLast && (term.at(-1)?.length ?? 0) >= MIN_CONTENT_PREFIX_LENGTH;
+  return {
+    heading: { table: "titleSearch", expression: `${phrase}*` },
+    content: { table: "contentSearch", expression: isContentPrefix ? `${phrase}*` : phrase },
+  };
 }

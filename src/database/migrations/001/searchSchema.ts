@@ -6,8 +6,11 @@ CREATE VIRTUAL TABLE titleSearch USING fts5 (
   title, tags, domain, prefix = '1 2 3', tokenize = ${TOKENIZER}
 );
 
+-- FTS5 tokenizes a whole row again to update it, and a stored one to delete it. Without tags and
+-- without stored content, tagging or deleting an item never reads its article.
 CREATE VIRTUAL TABLE contentSearch USING fts5 (
-  title, tags, url, excerpt, quoteSource, notes, body, articleText, tokenize = ${TOKENIZER}
+  title, url, excerpt, quoteSource, notes, body, articleText,
+  content = '', contentless_delete = 1, tokenize = ${TOKENIZER}
 );
 
 CREATE TRIGGER items_deleteSearchRows AFTER DELETE ON items BEGIN
