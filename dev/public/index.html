@@ -23,6 +23,11 @@
       textarea {
         outline: none;
       }
+      /* A covered screen keeps its layout, as on a phone, so its list keeps the scroll position. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .preview {
         flex: 1;
         display: flex;

@@ -7,11 +7,18 @@ type SessionState = {
   capture: CaptureRequest | null;
   /** During multi-select, the selection's action bar replaces the tab bar. */
   isSelecting: boolean;
+  /** While a sheet or dialog is open, toasts move to the top of the screen. */
+  isOverlayOpen: boolean;
   /** Failures of work that no tap started. Each distinct message is shown once. */
   failureMessages: string[];
 };
 
-const initialState: SessionState = { capture: null, isSelecting: false, failureMessages: [] };
+const initialState: SessionState = {
+  capture: null,
+  isSelecting: false,
+  isOverlayOpen: false,
+  failureMessages: [],
+};
 
 /** Interface state that several screens share, and that is not persisted. */
 export const sessionSlice = createSlice({
@@ -27,6 +34,9 @@ export const sessionSlice = createSlice({
     setIsSelecting(state, action: PayloadAction<boolean>) {
       state.isSelecting = action.payload;
     },
+    setIsOverlayOpen(state, action: PayloadAction<boolean>) {
+      state.isOverlayOpen = action.payload;
+    },
     reportFailure(state, action: PayloadAction<string>) {
       if (!state.failureMessages.includes(action.payload))
         state.failureMessages.push(action.payload);
@@ -34,4 +44,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { openCapture, closeCapture, setIsSelecting, reportFailure } = sessionSlice.actions;
+export const { openCapture, closeCapture, setIsSelecting, setIsOverlayOpen, reportFailure } =
+  sessionSlice.actions;

@@ -23,10 +23,11 @@ export function LinkContent({ item }: { item: ItemDetail }) {
       ) : null}
       <FetchNotice item={item} />
       <Column gap="sm">
-        {hasArticle && (
+        {(hasArticle || (item.extractStatus !== "ok" && !hasFile)) && (
           <ActionButton
             label={isPartlyRead(item) ? "Continue reading" : "Read"}
             icon="book-outline"
+            variant={hasArticle ? "filled" : "tonal"}
             onPress={() => navigation.navigate("Reader", { itemId: item.id })}
           />
         )}

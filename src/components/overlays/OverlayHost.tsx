@@ -1,7 +1,9 @@
 import { BlurTargetView } from "expo-blur";
-import { type PropsWithChildren, useMemo, useRef, useState } from "react";
+import { type PropsWithChildren, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAppDispatch } from "../../store/createStore";
+import { setIsOverlayOpen } from "../../store/sessionSlice";
 import { type OverlayEntry, OverlayLayer } from "./OverlayLayer";
 import { type OverlayRegistry, OverlayRegistryContext } from "./Overlay";
 
@@ -10,6 +12,7 @@ import { type OverlayRegistry, OverlayRegistryContext } from "./Overlay";
  * to present a picker or share sheet while a modal is closing, and a modal would cover toasts.
  */
 export function OverlayHost({ children }: PropsWithChildren) {
+  const dispatch = useAppDispatch();
   const blurTarget = useRef<View>(null);
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
   const registry = useMemo<OverlayRegistry>(
@@ -29,10 +32,12 @@ export function OverlayHost({ children }: PropsWithChildren) {
     [],
   );
   const topEntry = entries.filter((entry) => !entry.isClosing).at(-1);
+  const isOpen = topEntry !== undefined;
+  useEffect(() => void dispatch(setIsOverlayOpen(isOpen)), [dispatch, isOpen]);
 
   return (
     <OverlayRegistryContext value={registry}>
-      <View aria-hidden={Boolean(topEntry)} collapsable={false} style={styles.fill}>
+      <View aria-hidden={isOpen} collapsable={false} style={styles.fill}>
         <BlurTargetView ref={blurTarget} style={styles.fill}>
           {children}
         </BlurTargetView>

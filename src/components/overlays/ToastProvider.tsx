@@ -13,6 +13,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { type Toast, ToastContext } from "../../hooks/useToast";
+import { useAppSelector } from "../../store/createStore";
 import { DURATION_MS, RADIUS, SPACE } from "../../theme/tokens";
 import { createStyleHook, ThemeScope, useTheme } from "../../theme/useTheme";
 import { ActionButton } from "../ActionButton";
@@ -50,7 +51,10 @@ function ToastView({ toast: { message, action }, onHide }: { toast: Toast; onHid
     action || message.length > MAX_SHORT_MESSAGE_LENGTH ? LONG_TOAST_MS : SHORT_TOAST_MS;
   const remainingFraction = useSharedValue(1);
   const timerStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: remainingFraction.get() }] }));
-  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  const isOverlayOpen = useAppSelector((state) => state.session.isOverlayOpen);
+  const position = isOverlayOpen
+    ? { top: insets.top + SPACE.sm }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -70,7 +74,7 @@ function ToastView({ toast: { message, action }, onHide }: { toast: Toast; onHid
     <Animated.View
       entering={FadeInDown.duration(DURATION_MS.medium)}
       exiting={FadeOut.duration(DURATION_MS.short)}
-      style={[styles.toast, !action && styles.passiveToast, { bottom }]}
+      style={[styles.toast, !action && styles.passiveToast, position]}
     >
       <Typography role="status" style={styles.message}>
         {message}
