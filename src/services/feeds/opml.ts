@@ -16,7 +16,7 @@ const ATTRIBUTE_PATTERN =
   /\s*([\w:.-]+)\s*=\s*(?:(["'])((?:(?!<outline)[^])*?)\2(?=\s*(?:[\w:.-]+\s*=|\/?>))|(\w+))/y;
 const TAG_END_PATTERN = /[^<>]*>/y;
 
-export function isOpml(text: string): boolean {
+function isOpml(text: string): boolean {
   return /<opml[\s>]/i.test(text.slice(0, OPML_HEADER_LENGTH));
 }
 
