@@ -28,6 +28,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role="switch"]) {
+        background-color: #fffcf6 !important;
+      }
       .preview {
         flex: 1;
         display: flex;

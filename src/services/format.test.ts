@@ -4,6 +4,7 @@ import { formatAge, formatBytes, formatCount, formatDuration } from "./format";
 
 it.each([
   [0, "0 bytes"],
+  [1, "1 byte"],
   [1536, "1.5 KB"],
   [200 * 1024 * 1024, "200 MB"],
 ])("formats %d bytes as %s", (sizeBytes, expected) => {

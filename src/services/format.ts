@@ -17,6 +17,7 @@ export function formatBytes(sizeBytes: number): string {
     Math.floor(Math.log2(Math.max(sizeBytes, 1)) / 10),
     BYTE_UNITS.length - 1,
   );
+  if (unitIndex === 0) return formatCount(sizeBytes, "byte");
   const size = sizeBytes / 1024 ** unitIndex;
   return `${Number(size.toFixed(size < 10 ? 1 : 0))} ${BYTE_UNITS[unitIndex]}`;
 }

@@ -1,14 +1,18 @@
-import type { Browser, BrowserContextOptions, Page } from "playwright-core";
+import type { Browser, BrowserContextOptions, Page, Request } from "playwright-core";
 
-type PreviewOptions = BrowserContextOptions & { hasSamples?: boolean };
+type PreviewOptions = BrowserContextOptions & {
+  hasSamples?: boolean;
+  onRequest?: (request: Request) => void;
+};
 type Role = Parameters<Page["getByRole"]>[0];
 
 /** Opens the app without its frame, at phone size, with storage of its own. */
 export async function openPreview(
   browser: Browser,
-  { hasSamples, ...options }: PreviewOptions = {},
+  { hasSamples, onRequest, ...options }: PreviewOptions = {},
 ): Promise<Page> {
   const page = await browser.newPage({ viewport: { width: 390, height: 800 }, ...options });
+  if (onRequest) page.on("request", onRequest);
   await page.goto(`${process.env.PREVIEW_URL}/?app${hasSamples ? "" : "&empty"}`, {
     timeout: 120_000,
   });

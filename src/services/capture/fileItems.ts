@@ -48,8 +48,9 @@ export async function discardItemFiles(dependencies: Dependencies, items: NewIte
 /** Returns the file's name without its extension or, for a generated name, its type and the date. */
 export function getDefaultFileTitle(file: CapturedFile, now: number): string {
   const stem = collapseWhitespace(splitFileName(file.name).stem);
-  if (stem !== "" && !UUID_PATTERN.test(stem)) return stem;
-  return `${UNNAMED_TITLES[getFileItemType(getFileMimeType(file))]}, ${formatDate(now)}`;
+  const typeName = UNNAMED_TITLES[getFileItemType(getFileMimeType(file))];
+  const isGenerated = stem === "" || stem === typeName || UUID_PATTERN.test(stem);
+  return isGenerated ? `${typeName}, ${formatDate(now)}` : stem;
 }
 
 async function copyMedia(dependencies: Dependencies, item: NewItem, file: CapturedFile) {

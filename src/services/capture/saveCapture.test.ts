@@ -71,6 +71,8 @@ it.each([
 
 it.each([
   ["photo.jpg", null, { type: "image", thumbnailPath: expect.any(String) }],
+  ["talk", "audio/mpeg", { mediaPath: expect.stringMatching(/\/talk\.mp3$/) }],
+  ["Recording.m4a", "audio/mp4", { title: expect.stringMatching(/^Recording, \w+ \d+/) }],
   ["talk.mp3", "audio/mpeg", { type: "audio", durationSec: 134 }],
   [
     "ticket",

@@ -4,6 +4,13 @@ import { sanitizeFileName, splitFileName } from "./storagePaths";
 
 export const GENERIC_MIME_TYPE = "application/octet-stream";
 
+// The registry lists "bin", "mpga" and "qt" first for these types.
+const PREFERRED_EXTENSIONS: Record<string, string> = {
+  [GENERIC_MIME_TYPE]: "",
+  "audio/mpeg": "mp3",
+  "video/quicktime": "mov",
+};
+
 /** Returns the lowercase type of a Content-Type value, or null if it is missing or unspecific. */
 export function parseMimeType(contentType: string | null | undefined): string | null {
   const mimeType = contentType?.split(/[;,]/)[0]?.trim().toLowerCase() ?? "";
@@ -22,7 +29,7 @@ export function getFileItemType(mimeType: string): "image" | "audio" | "file" {
 
 /** Returns the usual extension with its dot, or "" for an unknown type. */
 export function getMimeExtension(mimeType: string): string {
-  const extension = mimeType === GENERIC_MIME_TYPE ? null : mime.getExtension(mimeType);
+  const extension = PREFERRED_EXTENSIONS[mimeType] ?? mime.getExtension(mimeType);
   return extension ? `.${extension}` : "";
 }
 

@@ -39,6 +39,14 @@ describe("a page", () => {
     expect(await searchTitles(dependencies, "earplugs")).toEqual(["Night trains"]);
   });
 
+  it("without a description gets its first paragraph as the excerpt", async () => {
+    const itemId = await saveFetchedLink(dependencies);
+
+    expect((await getItemDetail(dependencies, itemId)).excerpt).toMatch(
+      /^The sleeper leaves at dusk/,
+    );
+  });
+
   it("does not overwrite a title that the user typed", async () => {
     const { itemId } = await saveLink(dependencies, { url: ARTICLE_URL });
     await editItem(dependencies, itemId, { title: "For the trip" });

@@ -12,6 +12,9 @@ import { collapseWhitespace, truncateText } from "../text";
 import type { DownloadedFile } from "./downloadLink";
 import { PENDING_STATE } from "./saveLink";
 
+// Shorter lines are headings and captions.
+const PARAGRAPH_PATTERN = /^.{80,}/m;
+
 /**
  * Stores the metadata and article of `page`; a null value keeps the stored one. The item stays
  * pending, and readable, until the link queue has downloaded its images.
@@ -22,10 +25,11 @@ export async function storePage(
   item: Item,
   page: ExtractedPage,
 ): Promise<void> {
+  const excerpt = page.excerpt ?? page.article?.text.match(PARAGRAPH_PATTERN)?.[0];
   const changes: Partial<Item> = {
     ...PENDING_STATE,
     title: item.hasCustomTitle ? item.title : (page.title ?? item.title),
-    excerpt: page.excerpt ? truncateText(page.excerpt, MAX_EXCERPT_LENGTH) : item.excerpt,
+    excerpt: excerpt ? truncateText(excerpt, MAX_EXCERPT_LENGTH) : item.excerpt,
     author: page.author ?? item.author,
     siteName: page.siteName ?? item.siteName,
     publishedAt: page.publishedAt ?? item.publishedAt,
