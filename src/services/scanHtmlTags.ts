@@ -1,9 +1,8 @@
 import { Tokenizer } from "htmlparser2";
 
-import { yieldToEventLoop } from "./yieldToEventLoop";
+import { runStepsInSlices, type Steps } from "./steps";
 
 const CHUNK_LENGTH = 8192;
-const MAX_TASK_MS = 12;
 
 type TagListener = (name: string, attributes: Record<string, string>) => void;
 
@@ -11,15 +10,14 @@ type TagListener = (name: string, attributes: Record<string, string>) => void;
  * Calls `onTag` for each start tag, with lowercase names and decoded values. It builds no tree, so
  * nesting costs nothing, and it yields regularly, so a large page does not block touches.
  */
-export async function scanHtmlTags(html: string, onTag: TagListener): Promise<void> {
-  const tokenizer = createTokenizer(html, onTag);
-  let taskStartedAt = Date.now();
+export function scanHtmlTags(html: string, onTag: TagListener): Promise<void> {
+  return runStepsInSlices(writeChunks(html, createTokenizer(html, onTag)));
+}
+
+function* writeChunks(html: string, tokenizer: Tokenizer): Steps<void> {
   for (let offset = 0; offset < html.length; offset += CHUNK_LENGTH) {
     tokenizer.write(html.slice(offset, offset + CHUNK_LENGTH));
-    if (Date.now() - taskStartedAt > MAX_TASK_MS) {
-      await yieldToEventLoop();
-      taskStartedAt = Date.now();
-    }
+    yield;
   }
   tokenizer.end();
 }

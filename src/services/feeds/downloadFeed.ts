@@ -6,7 +6,7 @@ import { MAX_FEED_BYTES } from "../limits";
 import { fetchResource } from "../network/fetchResource";
 import { identifyEntries, type IncomingEntry } from "./identifyEntries";
 import { createParseSteps } from "./parseFeed";
-import { runStepsInSlices, type Steps } from "./steps";
+import { runStepsInSlices, type Steps } from "../steps";
 
 const ACCEPTED_TYPES =
   "application/rss+xml, application/atom+xml, application/feed+json, application/xml;q=0.9, */*;q=0.8";

@@ -3,7 +3,7 @@ import type { EntryKey, FeedEntry } from "../../types/feeds";
 import { groupByKey } from "../arrays";
 import { hashText } from "../hashText";
 import { normalizeFeedUrl, removeUrlVariants } from "./feedUrls";
-import { mapInSteps, type Steps } from "./steps";
+import { mapInSteps, type Steps } from "../steps";
 
 /** Precedes the suffix that tells apart the entries which share a guid. */
 export const GUID_SUFFIX_SEPARATOR = "\n";

@@ -10,7 +10,7 @@ import { MAX_GROUP_NAME_LENGTH } from "./feedGroups";
 import { buildFeed } from "./feedStates";
 import { getFeedUrlKey, parseFeedAddress, resolveFeedUrl } from "./feedUrls";
 import { type OpmlFeed, parseOpmlInSlices } from "./opml";
-import { mapInSteps, runStepsInSlices, type Steps } from "./steps";
+import { mapInSteps, runStepsInSlices, type Steps } from "../steps";
 
 const INSERT_BATCH_SIZE = 500;
 

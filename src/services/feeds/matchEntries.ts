@@ -1,7 +1,7 @@
 import type { StoredEntryKey } from "../../types/feeds";
 import { groupByKey } from "../arrays";
 import { GUID_SUFFIX_SEPARATOR, type IncomingEntry } from "./identifyEntries";
-import type { Steps } from "./steps";
+import type { Steps } from "../steps";
 
 type MatchFields = Omit<StoredEntryKey, "id" | "isPruned" | "storyKey"> & {
   storyKey: number | null;

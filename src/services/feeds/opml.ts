@@ -4,7 +4,7 @@ import { AppError } from "../../types/errors";
 import type { Feed } from "../../types/feeds";
 import { groupByKey } from "../arrays";
 import { collapseWhitespace } from "../text";
-import { runSteps, runStepsInSlices, type Steps } from "./steps";
+import { runSteps, runStepsInSlices, type Steps } from "../steps";
 
 /** The URLs are as written in the file, so they can be invalid. `title` can be empty. */
 export type OpmlFeed = Pick<Feed, "title" | "feedUrl" | "siteUrl" | "groupName">;

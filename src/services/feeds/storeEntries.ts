@@ -8,7 +8,7 @@ import { splitIntoBatches } from "../arrays";
 import { GUID_SUFFIX_SEPARATOR, hashToInteger, type IncomingEntry } from "./identifyEntries";
 import { matchEntries } from "./matchEntries";
 import { RETENTION_MS } from "./pruneFeedArticles";
-import { mapInSteps, runStepsInSlices } from "./steps";
+import { mapInSteps, runStepsInSlices } from "../steps";
 
 const WRITE_BATCH_SIZE = 100;
 

@@ -5,7 +5,7 @@ import type { EntryContent, FeedEntry, ParsedFeed } from "../../../types/feeds";
 import { parseDate } from "../../parseDate";
 import { collapseWhitespace, takePrefix } from "../../text";
 import { resolveFeedUrl } from "../feedUrls";
-import { mapInSteps, type Steps } from "../steps";
+import { mapInSteps, type Steps } from "../../steps";
 import { MAX_TITLE_LENGTH } from "./markupFields";
 import { previewContent } from "./previewContent";
 

@@ -1,7 +1,7 @@
 import type { EntryContent, FeedEntry, ParsedFeed } from "../../../types/feeds";
 import { parseDate } from "../../parseDate";
 import { resolveFeedUrl } from "../feedUrls";
-import { mapInSteps, type Steps } from "../steps";
+import { mapInSteps, type Steps } from "../../steps";
 import { readBaseUrl, readContent, readTitle } from "./markupFields";
 import { previewContent } from "./previewContent";
 import { readEntryMedia } from "./readEntryMedia";

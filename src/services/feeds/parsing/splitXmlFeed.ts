@@ -1,5 +1,5 @@
 import { AppError } from "../../../types/errors";
-import type { Steps } from "../steps";
+import type { Steps } from "../../steps";
 
 /** A child element of a feed or an entry. `name` is lowercase, with its conventional prefix. */
 export type XmlField = { name: string; attributeText: string; innerXml: string };
