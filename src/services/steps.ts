@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from "../yieldToEventLoop";
+import { yieldToEventLoop } from "./yieldToEventLoop";
 
 const TIME_SLICE_MS = 15;
 
