@@ -13,7 +13,7 @@ type Row = Record<string, unknown>;
 export async function snapshotTables({ database }: TestDependencies) {
   const tables = await database.getRows<{ name: string }>(
     `SELECT name FROM pragma_table_list
-     WHERE type IN ('table', 'virtual') AND name NOT LIKE 'sqlite%'`,
+     WHERE schema = 'main' AND type IN ('table', 'virtual') AND name NOT LIKE 'sqlite%'`,
   );
   const snapshot: Record<string, Row[]> = {};
   for (const { name } of tables.filter((table) => !DEVICE_TABLES.includes(table.name))) {
