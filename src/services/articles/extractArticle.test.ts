@@ -32,8 +32,11 @@ describe("boilerplate", () => {
   });
 
   it("removes the title, byline and date that the reader's header repeats", () => {
-    const header = "<p>By Travel Desk</p><p>Updated March 5, 2024</p>";
-    const page = createArticlePage("", '<meta name="author" content="Travel Desk">');
+    const header = "<p>By Travel Desk</p><p>Mar. 4, 2024</p><p>Updated March 5, 2024</p>";
+    const page = createArticlePage(
+      "",
+      '<meta name="author" content="Travel Desk"><meta property="article:published_time" content="2024-03-04">',
+    );
 
     expect(extractHtml(page.replace("</h1>", `</h1>${header}`))).toBe(OPENING_HTML + CLOSING_HTML);
   });

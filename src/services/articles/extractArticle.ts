@@ -40,6 +40,7 @@ export function extractArticle(document: Document, url: string): Article | null 
     pageUrl: baseUrl,
     title: metadata.title,
     author: metadata.byline ?? null,
+    hasDate: Boolean(metadata.publishedTime),
   });
   const article = serializeContent(blocks, baseUrl);
   return article.html === "" || isAccessNotice(article.text) ? null : { ...article, ...metadata };

@@ -1,4 +1,5 @@
 import { getDomain, resolveWebUrl } from "../../links/webUrls";
+import { parseDate } from "../../parseDate";
 import { getInternalFragment } from "../content/links";
 import { getPlainText, type HastElement, listElements } from "../content/nodes";
 import { createNameSet, HEADING_TAGS } from "../elements";
@@ -33,7 +34,12 @@ type Block = {
   links: HastElement[];
 };
 
-export type ArticleFacts = { pageUrl: string; title: string; author: string | null };
+export type ArticleFacts = {
+  pageUrl: string;
+  title: string;
+  author: string | null;
+  hasDate: boolean;
+};
 
 /** Removes cross-promotion, control labels, and lines that repeat the reader's header. */
 export function removeBoilerplate(nodes: HastElement[], facts: ArticleFacts): HastElement[] {
@@ -73,11 +79,12 @@ function describeBlock(node: HastElement, pageUrl: string): Block {
 
 function isHeaderLine(
   { text, isHeading }: Block,
-  { title, author, pageUrl }: ArticleFacts,
+  { title, author, pageUrl, hasDate }: ArticleFacts,
 ): boolean {
   const isMostOfTitle = isHeading && title.startsWith(text) && text.length > title.length / 2;
   if (isMostOfTitle || (text !== "" && [title, author, pageUrl].includes(text))) return true;
   if (text.length > MAX_BYLINE_LENGTH || SENTENCE_END_PATTERN.test(text)) return false;
+  if (hasDate && !isHeading && parseDate(text) !== null) return true;
   const namesAuthor = author === null || text.includes(author) || /\d/.test(text);
   return TIMESTAMP_PATTERN.test(text) || (BYLINE_PATTERN.test(text) && namesAuthor);
 }
