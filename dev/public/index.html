@@ -65,6 +65,10 @@
         font: inherit;
       }
     </style>
+    <script>
+      // SQLite warns that OPFS is unavailable, which the preview does not use.
+      globalThis.sqlite3ApiConfig = { warn() {} };
+    </script>
     <script src="/sqlite/sqlite3.js"></script>
   </head>
   <body>

@@ -2,7 +2,7 @@ import type { SqlExecutor } from "../types/adapters/database";
 import type { Item } from "../types/items";
 import { insertRows, JSON_LIST } from "./parameters";
 
-export const ITEM_COLUMNS = [
+const ITEM_COLUMNS = [
   "id",
   "type",
   "title",

@@ -6,18 +6,15 @@ import { FeedCandidateCard } from "../components/feeds/FeedCandidateCard";
 import { GroupField } from "../components/feeds/GroupField";
 import { Column } from "../components/Flex";
 import { ScreenLayout, ScrollBody } from "../components/ScreenLayout";
-import { TextField, URL_INPUT_PROPS } from "../components/TextField";
 import { TitleBar } from "../components/TitleBar";
 import { Typography } from "../components/Typography";
+import { UrlField } from "../components/UrlField";
 import { useFeedDiscovery } from "../hooks/feeds/useFeedDiscovery";
-import { useAsyncAction } from "../hooks/useAsyncAction";
-import { useDependencies } from "../hooks/useDependencies";
 import { formatCount } from "../services/format";
 import type { ScreenProps } from "../types/navigation";
 
 export function AddFeedScreen({ route }: ScreenProps<"AddFeed">) {
   const initialAddress = route.params?.url;
-  const { clipboard } = useDependencies();
   const [address, setAddress] = useState(initialAddress ?? "");
   const [groupName, setGroupName] = useState("");
   const { candidates, error, isSearching, startSearch, clearSearch } =
@@ -33,15 +30,11 @@ export function AddFeedScreen({ route }: ScreenProps<"AddFeed">) {
     startSearch(address);
   }
 
-  const [pasteAddress] = useAsyncAction(async () =>
-    changeAddress((await clipboard.readText()).trim() || address),
-  );
-
   return (
     <ScreenLayout>
       <TitleBar title="Add feed" hasBackButton />
       <ScrollBody>
-        <TextField
+        <UrlField
           label="Site or feed address"
           placeholder="example.com"
           value={address}
@@ -50,8 +43,6 @@ export function AddFeedScreen({ route }: ScreenProps<"AddFeed">) {
           error={error}
           enterKeyHint="search"
           autoFocus={!initialAddress}
-          trailing={<ActionButton label="Paste" variant="plain" isCompact onPress={pasteAddress} />}
-          {...URL_INPUT_PROPS}
         />
         {candidates ? (
           <>

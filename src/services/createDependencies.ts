@@ -4,7 +4,7 @@ import type { Adapters, DataChange, Dependencies } from "../types/dependencies";
 import { createHostQueue } from "./network/createHostQueue";
 import { createSettingsReader } from "./settings/createSettingsReader";
 
-export const LINK_QUEUE_LIMITS = { concurrency: 4, hostConcurrency: 2 };
+const LINK_QUEUE_LIMITS = { concurrency: 4, hostConcurrency: 2 };
 const FEED_QUEUE_LIMITS = { concurrency: 12, hostConcurrency: 2 };
 
 /** Call once per process: the screens and the background task must share the queues and mutexes. */

@@ -3,7 +3,7 @@ import type { SharedPayload } from "../../src/types/adapters/capture";
 import type { ExternalFile } from "../../src/types/adapters/files";
 import { AppError } from "../../src/types/errors";
 
-export const FAKE_AUDIO_DURATION_SEC = 134;
+const FAKE_AUDIO_DURATION_SEC = 134;
 
 /** Every picker returns `nextFiles`. */
 export function createFakeMediaPicker() {

@@ -1,16 +1,12 @@
 import { useState } from "react";
 
-import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useDependencies } from "../../hooks/useDependencies";
 import type { FieldErrors } from "../../hooks/useFormSubmit";
-import { useToast } from "../../hooks/useToast";
 import type { EditableText } from "../../services/items/editItem";
-import { findUrls } from "../../services/links/findUrls";
-import { ActionButton } from "../ActionButton";
 import { MarkdownText } from "../MarkdownText";
 import { SegmentedControl } from "../SegmentedControl";
 import { Surface } from "../Surface";
-import { TextField, URL_INPUT_PROPS } from "../TextField";
+import { TextField } from "../TextField";
+import { UrlField } from "../UrlField";
 
 const NOTE_MODES = [
   { value: false, label: "Write" },
@@ -48,23 +44,14 @@ export function AddressField({
   label = "Address",
   onSubmit,
 }: TextFieldsProps & { label?: string; onSubmit?: () => void }) {
-  const { clipboard } = useDependencies();
-  const showToast = useToast();
-  const [pasteAddress] = useAsyncAction(async () => {
-    const copiedText = (await clipboard.readText()).trim();
-    if (copiedText === "") showToast({ message: "Nothing to paste" });
-    else onChange({ url: findUrls(copiedText)[0] ?? copiedText });
-  });
   return (
-    <TextField
+    <UrlField
       label={label}
       placeholder="example.com/article"
       value={text.url}
       onChangeText={(url) => onChange({ url })}
       onSubmitEditing={onSubmit}
       error={errors.url}
-      trailing={<ActionButton label="Paste" variant="plain" isCompact onPress={pasteAddress} />}
-      {...URL_INPUT_PROPS}
     />
   );
 }

@@ -4,12 +4,10 @@ import { useMarkAllRead } from "../../hooks/feeds/useMarkAllRead";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useConfirmation } from "../../hooks/useConfirmation";
 import { useDependencies } from "../../hooks/useDependencies";
-import { useFormSubmit } from "../../hooks/useFormSubmit";
 import { deleteFeedGroup, renameFeedGroup } from "../../services/feeds/feedGroups";
 import type { FeedGroup } from "../../types/feeds";
-import { FormSheet } from "../overlays/FormSheet";
 import { MenuButton } from "../overlays/MenuButton";
-import { TextField } from "../TextField";
+import { RenameSheet } from "../overlays/RenameSheet";
 
 export function GroupMenuButton({ group: { name, unreadCount } }: { group: FeedGroup }) {
   const dependencies = useDependencies();
@@ -41,33 +39,13 @@ export function GroupMenuButton({ group: { name, unreadCount } }: { group: FeedG
         ]}
       />
       {renamedGroup !== null && (
-        <RenameGroupSheet groupName={renamedGroup} onClose={() => setRenamedGroup(null)} />
+        <RenameSheet
+          title="Rename group"
+          currentName={renamedGroup}
+          onRename={(newName) => renameFeedGroup(dependencies, { groupName: name, newName })}
+          onClose={() => setRenamedGroup(null)}
+        />
       )}
     </>
-  );
-}
-
-function RenameGroupSheet({ groupName, onClose }: { groupName: string; onClose: () => void }) {
-  const dependencies = useDependencies();
-  const [newName, setNewName] = useState(groupName);
-  const form = useFormSubmit(() =>
-    renameFeedGroup(dependencies, { groupName, newName }).then(onClose),
-  );
-  return (
-    <FormSheet
-      title="Rename group"
-      form={form}
-      hasUnsavedInput={newName !== groupName}
-      onClose={onClose}
-    >
-      <TextField
-        label="Name"
-        value={newName}
-        onChangeText={setNewName}
-        onSubmitEditing={form.submitForm}
-        error={form.errors.name}
-        autoFocus
-      />
-    </FormSheet>
   );
 }

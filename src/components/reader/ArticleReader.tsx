@@ -19,7 +19,7 @@ import { ReaderDocument } from "./ReaderDocument";
 import { ReaderFooter } from "./ReaderFooter";
 import { ReaderSettingsControls } from "./ReaderSettingsControls";
 import { READER_TOOLBAR_HEIGHT, ReaderToolbar } from "./ReaderToolbar";
-import { SelectionBar } from "./SelectionBar";
+import { TextSelectionBar } from "./TextSelectionBar";
 
 type ArticleReaderProps = {
   article: ReaderArticle | null;
@@ -120,7 +120,7 @@ function ThemedReader(props: ArticleReaderProps) {
         </ReaderFooter>
       ) : null}
       {article && hasSelection && (
-        <SelectionBar
+        <TextSelectionBar
           article={article}
           text={selectedText}
           bottomInset={insets.bottom}

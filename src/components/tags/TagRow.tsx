@@ -5,12 +5,12 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useConfirmation } from "../../hooks/useConfirmation";
 import { useDependencies } from "../../hooks/useDependencies";
 import { formatCount } from "../../services/format";
-import { deleteTag, mergeTag } from "../../services/tags/tags";
+import { deleteTag, mergeTag, renameTag } from "../../services/tags/tags";
 import type { Tag, TagWithCount } from "../../types/items";
 import { ListRow } from "../ListRow";
 import { MenuButton } from "../overlays/MenuButton";
 import { MenuSheet } from "../overlays/MenuSheet";
-import { RenameTagSheet } from "./RenameTagSheet";
+import { RenameSheet } from "../overlays/RenameSheet";
 
 export function TagRow({ tag, allTags }: { tag: TagWithCount; allTags: Tag[] }) {
   const dependencies = useDependencies();
@@ -60,7 +60,14 @@ export function TagRow({ tag, allTags }: { tag: TagWithCount; allTags: Tag[] }) 
           />
         }
       />
-      {openSheet === "rename" && <RenameTagSheet tag={tag} onClose={closeSheet} />}
+      {openSheet === "rename" && (
+        <RenameSheet
+          title="Rename tag"
+          currentName={tag.name}
+          onRename={(name) => renameTag(dependencies, tag.id, name)}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === "merge" && (
         <MenuSheet
           title={`Merge “${tag.name}” into`}

@@ -13,7 +13,7 @@ import { PENDING_STATE } from "./saveLink";
 import { notifyLinkChange, storeFile, storePage } from "./storeLinkContent";
 
 /** The delay after the first and the second failure. The third failure is final. */
-export const RETRY_DELAYS_MS = [20_000, 120_000];
+const RETRY_DELAYS_MS = [20_000, 120_000];
 
 // Only this many links are queued at a time, so a new save overtakes a large import.
 const QUEUE_WINDOW_SIZE = 16;

@@ -11,7 +11,7 @@ import { createStyleHook } from "../../theme/useTheme";
 import type { ReaderArticle } from "../../types/reader";
 import { ActionButton } from "../ActionButton";
 
-type SelectionBarProps = {
+type TextSelectionBarProps = {
   article: ReaderArticle;
   text: string;
   bottomInset: number;
@@ -19,7 +19,7 @@ type SelectionBarProps = {
 };
 
 /** Stands beside the system's selection menu. Adding items to that menu would remove Look Up. */
-export function SelectionBar({ article, text, bottomInset, onDone }: SelectionBarProps) {
+export function TextSelectionBar({ article, text, bottomInset, onDone }: TextSelectionBarProps) {
   const styles = useStyles();
   const dependencies = useDependencies();
   const { copyText } = useTextActions();
