@@ -15,6 +15,8 @@ import {
 
 const TEXT_BLOCK_TAGS = new Set([...createNameSet("p ul ol"), ...HEADING_TAGS]);
 
+/** A byline and a date often follow a summary and a lead image. */
+const MIN_HEADER_BLOCK_COUNT = 4;
 const MAX_ICON_WIDTH = 50;
 const MAX_LABEL_LENGTH = 60;
 const MAX_BYLINE_LENGTH = 100;
@@ -50,7 +52,9 @@ export function removeBoilerplate(nodes: HastElement[], facts: ArticleFacts): Ha
     (block) => block.isRemovable && !block.isHeading && block.text.length > MAX_BYLINE_LENGTH,
   );
   const removedBlocks = new Set([
-    ...blocks.slice(0, Math.max(bodyIndex, 1)).filter((block) => isHeaderLine(block, facts)),
+    ...blocks
+      .slice(0, Math.max(bodyIndex, MIN_HEADER_BLOCK_COUNT))
+      .filter((block) => isHeaderLine(block, facts)),
     ...blocks.filter(isPromotion),
     ...findNavigation(blocks, facts.pageUrl),
   ]);
