@@ -1,4 +1,4 @@
-// The entry point of the process that `createBackupProcessRunner` starts.
+// The entry point of the process that `createProcessRunner` starts.
 import { restoreLibrary } from "../../src/services/backup/restoreLibrary";
 import { describeError } from "../../src/services/describeError";
 import { importFile } from "../../src/services/imports/importFile";

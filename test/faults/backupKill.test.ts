@@ -7,11 +7,11 @@ import { snapshotLibrary, snapshotTables } from "../backup/snapshotLibrary";
 import { createTestDependencies } from "../createTestDependencies";
 import { openNodeConnection } from "../fakes/openNodeConnection";
 import { createTemporaryDirectory } from "../temporaryDirectories";
-import { createBackupProcessRunner } from "./backupProcess";
+import { createProcessRunner } from "./createProcessRunner";
 import { BACKUP_SCENARIOS, expectAllOrNothing } from "./backupScenarios";
 import { expectConsistentLibrary } from "./libraryIntegrity";
 
-const runProcess = createBackupProcessRunner();
+const runProcess = createProcessRunner("backupChild.ts");
 
 function getLibraryPaths(directory) {
   return {

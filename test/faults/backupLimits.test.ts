@@ -6,9 +6,9 @@ import { importFile } from "../../src/services/imports/importFile";
 import { MEGABYTE } from "../../src/services/limits";
 import { createZipFile } from "../backup/backupFiles";
 import { createExternalFile, createTestDependencies } from "../createTestDependencies";
-import { createBackupProcessRunner } from "./backupProcess";
+import { createProcessRunner } from "./createProcessRunner";
 
-const runProcess = createBackupProcessRunner();
+const runProcess = createProcessRunner("backupChild.ts");
 
 function createCsvFile(sizeBytes) {
   const file = createExternalFile("links.csv", "url\n");

@@ -42,7 +42,9 @@ export function GroupMenuButton({ group: { name, unreadCount } }: { group: FeedG
         <RenameSheet
           title="Rename group"
           currentName={renamedGroup}
-          onRename={(newName) => renameFeedGroup(dependencies, { groupName: name, newName })}
+          onRename={(newName) =>
+            renameFeedGroup(dependencies, { groupName: renamedGroup, newName })
+          }
           onClose={() => setRenamedGroup(null)}
         />
       )}

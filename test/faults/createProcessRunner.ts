@@ -6,11 +6,11 @@ import { createTemporaryDirectory } from "../temporaryDirectories";
 
 const MAX_HEAP_MEGABYTES = 96;
 
-/** Bundles backupChild.ts, and returns a function that runs it in a process with a capped heap. */
-export function createBackupProcessRunner() {
-  const bundlePath = path.join(createTemporaryDirectory(), "backupChild.js");
+/** Bundles `entryName`, and returns a function that runs it in a process with a capped heap. */
+export function createProcessRunner(entryName) {
+  const bundlePath = path.join(createTemporaryDirectory(), "child.js");
   buildSync({
-    entryPoints: [path.join(__dirname, "backupChild.ts")],
+    entryPoints: [path.join(__dirname, entryName)],
     outfile: bundlePath,
     bundle: true,
     platform: "node",
