@@ -93,7 +93,7 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps) {
       {...props}
       trailing={
         <Switch
-          aria-label={props.title}
+          accessibilityLabel={props.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={trackColor}

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { Platform, StyleSheet, Text } from "react-native";
 import Markdown, { MarkdownIt, type RenderRules } from "react-native-markdown-display";
 
@@ -26,11 +27,15 @@ export function MarkdownText({
 }) {
   const styles = useStyles();
 
-  function handleLinkPress(href: string) {
-    const url = resolveWebUrl(href);
-    if (url) onOpenUrl?.(url);
-    return false;
-  }
+  // With a new callback, the library would parse the whole note again on each render.
+  const handleLinkPress = useCallback(
+    (href: string) => {
+      const url = resolveWebUrl(href);
+      if (url) onOpenUrl?.(url);
+      return false;
+    },
+    [onOpenUrl],
+  );
 
   return (
     <Markdown markdownit={PARSER} rules={RULES} style={styles} onLinkPress={handleLinkPress}>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { createStyleHook } from "../theme/useTheme";
 import { Column, Row } from "./Flex";
@@ -14,16 +15,12 @@ export function Notice({ message, icon, isError, children }: NoticeProps) {
   const styles = useStyles();
   const color = isError ? "danger" : "textMuted";
   const defaultIcon = isError ? "alert-circle-outline" : "information-circle-outline";
+  useAnnouncement(isError ? message : null);
   return (
     <Row gap="sm" style={styles.notice}>
       <Icon name={icon ?? defaultIcon} size={20} color={color} />
       <Column isFlexible style={styles.message}>
-        <Typography
-          role={isError ? "alert" : undefined}
-          aria-live="polite"
-          variant="caption"
-          color={color}
-        >
+        <Typography role={isError ? "alert" : undefined} variant="caption" color={color}>
           {message}
         </Typography>
       </Column>

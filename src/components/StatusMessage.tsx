@@ -36,7 +36,11 @@ export function QueryFallback({ query }: { query: { isError: boolean; refetch: (
   const { colors } = useTheme();
   if (!query.isError) {
     return (
-      <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.container} />
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        color={colors.primary}
+        style={styles.container}
+      />
     );
   }
   return (

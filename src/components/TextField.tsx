@@ -1,6 +1,8 @@
 import { type PropsWithChildren, type ReactNode, use, useEffect, useRef, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useEchoedText } from "../hooks/useEchoedText";
 import { FieldFocusContext } from "../hooks/useFocusedFieldScroll";
 import { FONTS, RADIUS, SPACE } from "../theme/tokens";
 import { createStyleHook, useTheme } from "../theme/useTheme";
@@ -22,7 +24,9 @@ type TextFieldProps = Omit<TextInputProps, "onFocus" | "onBlur"> & {
   accessory?: ReactNode;
 };
 
-export function TextField({ label, error, trailing, accessory, style, ...props }: TextFieldProps) {
+export function TextField(fieldProps: TextFieldProps) {
+  const { label, error, trailing, accessory, style, ...props } = fieldProps;
+  const textProps = useEchoedText(fieldProps);
   const styles = useStyles();
   const { colors } = useTheme();
   const revealField = use(FieldFocusContext);
@@ -48,6 +52,7 @@ export function TextField({ label, error, trailing, accessory, style, ...props }
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.primary}
             {...props}
+            {...textProps}
             onFocus={() => {
               setIsFocused(true);
               revealField(containerRef);
@@ -69,6 +74,7 @@ export function LabeledControl({
   error,
   children,
 }: PropsWithChildren<{ label: string; error?: string | null }>) {
+  useAnnouncement(error);
   return (
     <Column gap="sm">
       <Typography variant="label" color="textMuted">
@@ -76,7 +82,7 @@ export function LabeledControl({
       </Typography>
       {children}
       {error ? (
-        <Typography role="alert" aria-live="polite" variant="caption" color="danger">
+        <Typography role="alert" variant="caption" color="danger">
           {error}
         </Typography>
       ) : null}

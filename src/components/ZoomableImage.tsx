@@ -1,5 +1,5 @@
 import { Image, useImage } from "expo-image";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { fitContainer, ResumableZoom } from "react-native-zoom-toolkit";
 
@@ -19,6 +19,9 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }) {
     maxHeight: MAX_DECODED_SIZE,
     onError: () => setHasFailed(true),
   });
+
+  // On iOS, useImage copies the file to the disk cache, where it would outlive a deleted item.
+  useEffect(() => () => void Image.clearDiskCache(), []);
 
   if (hasFailed) {
     return (

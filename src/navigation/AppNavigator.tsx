@@ -15,13 +15,14 @@ import { TagsScreen } from "../screens/TagsScreen";
 import { WatchersScreen } from "../screens/WatchersScreen";
 import type { StackParamList } from "../types/navigation";
 import { HomeTabs } from "./HomeTabs";
+import { STACK_OPTIONS } from "./stackOptions";
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
 /** With inline requires, `getComponent` defers a screen's modules until it is first opened. */
 export function AppNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen
         name="Search"

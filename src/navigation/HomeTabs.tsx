@@ -15,13 +15,12 @@ import type {
   ScreenProps,
   TabParamList,
 } from "../types/navigation";
+import { STACK_OPTIONS } from "./stackOptions";
 import { TabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 const CollectionsStack = createNativeStackNavigator<CollectionsParamList>();
 const FeedsStack = createNativeStackNavigator<FeedsParamList>();
-
-const SCREEN_OPTIONS = { headerShown: false };
 
 export function HomeTabs({ navigation }: ScreenProps<"Home">) {
   const { notifier } = useDependencies();
@@ -31,7 +30,10 @@ export function HomeTabs({ navigation }: ScreenProps<"Home">) {
     [notifier, navigation],
   );
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="Library" component={LibraryScreen} />
       <Tabs.Screen name="Collections" component={CollectionsTab} />
       <Tabs.Screen name="Feeds" component={FeedsTab} />
@@ -42,7 +44,7 @@ export function HomeTabs({ navigation }: ScreenProps<"Home">) {
 
 function CollectionsTab() {
   return (
-    <CollectionsStack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <CollectionsStack.Navigator screenOptions={STACK_OPTIONS}>
       <CollectionsStack.Screen name="CollectionList" component={CollectionsScreen} />
       <CollectionsStack.Screen name="CollectionItems" component={CollectionItemsScreen} />
     </CollectionsStack.Navigator>
@@ -51,7 +53,7 @@ function CollectionsTab() {
 
 function FeedsTab() {
   return (
-    <FeedsStack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <FeedsStack.Navigator screenOptions={STACK_OPTIONS}>
       <FeedsStack.Screen name="FeedList" component={FeedsScreen} />
       <FeedsStack.Screen name="FeedArticles" component={FeedArticlesScreen} />
     </FeedsStack.Navigator>

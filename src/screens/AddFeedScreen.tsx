@@ -50,7 +50,12 @@ export function AddFeedScreen({ route }: ScreenProps<"AddFeed">) {
               <GroupField groupName={groupName} onChange={setGroupName} />
             )}
             <Column gap="sm">
-              <Typography role="heading" aria-live="polite" variant="label" color="textMuted">
+              <Typography
+                role="heading"
+                accessibilityLiveRegion="polite"
+                variant="label"
+                color="textMuted"
+              >
                 Found {formatCount(candidates.length, "feed")}
               </Typography>
               {candidates.map((candidate) => (

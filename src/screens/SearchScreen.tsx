@@ -70,7 +70,7 @@ export function SearchScreen({ navigation }: ScreenProps<"Search">) {
     <ScreenLayout>
       <SearchField text={typedText} onChange={setTypedText} onBack={navigation.goBack} />
       <SearchFilters filter={filter} onChange={setFilter} />
-      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.results}>
         {renderResults()}
       </KeyboardAvoidingView>
     </ScreenLayout>

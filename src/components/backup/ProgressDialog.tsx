@@ -26,7 +26,7 @@ export function ProgressDialog({ title, progress }: { title: string; progress: P
       <Row gap="sm">
         <ActivityIndicator aria-hidden color={colors.primary} />
         <Column isFlexible>
-          <Typography aria-live="polite">{label}</Typography>
+          <Typography accessibilityLiveRegion="polite">{label}</Typography>
         </Column>
       </Row>
       <ProgressLine key={progress.step} label={label} progress={progress.fraction ?? 0} />

@@ -13,6 +13,7 @@ import { Surface } from "../Surface";
 import { Typography } from "../Typography";
 
 const SKIP_SEC = 15;
+const MIN_SEEK_SEC = 1;
 
 export function AudioPlayerCard({
   path,
@@ -40,6 +41,12 @@ export function AudioPlayerCard({
           value={heldPositionSec ?? positionSec}
           maximumValue={Math.max(1, durationSec)}
           onSlidingStart={() => setHeldPositionSec(positionSec)}
+          // A screen reader changes the value without a drag.
+          onValueChange={(targetSec) =>
+            heldPositionSec === null &&
+            Math.abs(targetSec - positionSec) >= MIN_SEEK_SEC &&
+            seekTo(targetSec)
+          }
           onSlidingComplete={finishDrag}
           tapToSeek
           minimumTrackTintColor={colors.primary}

@@ -1,3 +1,5 @@
+import { useCallback } from "react";
+
 import { useItemActions } from "../../hooks/library/useItemActions";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import type { ItemDetail } from "../../types/items";
@@ -10,16 +12,17 @@ import { LinkContent } from "./LinkContent";
 export function ItemContent({ item }: { item: ItemDetail }) {
   const navigation = useAppNavigation();
   const { openFile, openBrowser } = useItemActions(item);
+  const openUrl = useCallback(
+    (url: string) => navigation.navigate("Browser", { url }),
+    [navigation],
+  );
   const { type, body, mediaPath } = item;
   if (type === "link") return <LinkContent item={item} />;
   if (type === "file")
     return <ActionButton label="Open file" icon="open-outline" onPress={openFile} />;
   if (type === "audio" && mediaPath)
     return <AudioPlayerCard path={mediaPath} storedDurationSec={item.durationSec ?? 0} />;
-  if (type === "note" && body)
-    return (
-      <MarkdownText markdown={body} onOpenUrl={(url) => navigation.navigate("Browser", { url })} />
-    );
+  if (type === "note" && body) return <MarkdownText markdown={body} onOpenUrl={openUrl} />;
   if (type === "quote" && item.url)
     return (
       <ActionButton

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useCallback, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, {
   Easing,
@@ -12,6 +12,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { type Toast, ToastContext } from "../../hooks/useToast";
 import { useAppSelector } from "../../store/createStore";
 import { DURATION_MS, RADIUS, SPACE } from "../../theme/tokens";
@@ -56,8 +57,8 @@ function ToastView({ toast: { message, action }, onHide }: { toast: Toast; onHid
     ? { top: insets.top + SPACE.sm }
     : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     // The remaining time is information, so Reduce Motion does not skip it.
     remainingFraction.set(
       withTiming(0, {

@@ -31,7 +31,11 @@ export function Stepper({ name, value, range: { min, max, step }, onChange }: St
         isDisabled={value <= min}
         onPress={() => changeValue(-step)}
       />
-      <Typography variant="label" aria-live="polite" aria-label={`${name} ${valueText}`}>
+      <Typography
+        variant="label"
+        accessibilityLiveRegion="polite"
+        aria-label={`${name} ${valueText}`}
+      >
         {valueText}
       </Typography>
       <IconButton
