@@ -15,12 +15,14 @@ import type {
   SettingsStorage,
 } from "./adapters/system";
 import type { WebViews } from "./adapters/webViews";
-import type { ExtractedPage } from "./articles";
+import type { ArticleContent, ExtractedPage } from "./articles";
 import type { Settings } from "./settings";
 
 export type ArticleExtractor = {
   /** `url` is the final URL after redirects. Rejects with page_too_complex. */
   extractPage: (html: string, url: string) => Promise<ExtractedPage>;
+  /** Sanitizes the HTML of a feed entry, keeping all of its text. Rejects with page_too_complex. */
+  sanitizeFragment: (html: string, baseUrl: string) => Promise<ArticleContent>;
 };
 
 /** The capabilities that an entry point supplies. */

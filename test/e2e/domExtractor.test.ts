@@ -29,16 +29,30 @@ it.each([
   const html = createArticlePage(middleHtml, '<meta property="og:image" content="/cover.jpg">');
   const expectedPage = extractPage(html, PAGE_URL);
 
-  const response = await session.sendRequest({ html, url: PAGE_URL });
+  const response = await session.sendRequest({ operation: "extractPage", html, url: PAGE_URL });
 
   expect(expectedPage.article).not.toBeNull();
-  expect(response).toEqual({ page: expectedPage });
+  expect(response).toEqual({ result: expectedPage });
+});
+
+it("sanitizes a feed entry's fragment", async () => {
+  const html = "<p>Text.<script>alert(1)</script></p>";
+
+  const response = await session.sendRequest({
+    operation: "sanitizeFragment",
+    html,
+    url: PAGE_URL,
+  });
+
+  expect(response).toMatchObject({ result: { html: "<p>Text.</p>" } });
 });
 
 it("returns the code and details of a refusal", async () => {
   const html = "<div>".repeat(MAX_PAGE_DEPTH + 1);
 
-  expect(await session.sendRequest({ html, url: PAGE_URL })).toMatchObject({
+  expect(
+    await session.sendRequest({ operation: "extractPage", html, url: PAGE_URL }),
+  ).toMatchObject({
     error: { code: "page_too_complex", details: { maxDepth: MAX_PAGE_DEPTH } },
   });
 });
@@ -50,7 +64,7 @@ it("runs none of a page's scripts and requests none of its resources", async () 
     createArticlePage(`<script>window.hasRun = true</script><iframe src="/frame"></iframe>
     <img src="/a.jpg" onerror="window.hasRun = true"><link rel="stylesheet" href="/a.css">`);
 
-  await session.sendRequest({ html, url: PAGE_URL });
+  await session.sendRequest({ operation: "extractPage", html, url: PAGE_URL });
 
   expect(await page.evaluate("window.hasRun")).toBeUndefined();
   expect(requestedUrls).toEqual([]);

@@ -3,7 +3,7 @@
 import type { DOMProps } from "expo/dom";
 import { useEffect, useEffectEvent } from "react";
 
-import { extractPage } from "../../services/articles/extractPage";
+import { inProcessExtractor } from "../../services/articles/inProcessExtractor";
 import { AppError } from "../../types/errors";
 import type {
   ExtractionActions,
@@ -17,7 +17,7 @@ type DomExtractorProps = ExtractionActions & { dom?: DOMProps };
 export default function DomExtractor({ takeRequest, sendResponse }: DomExtractorProps) {
   // Expo replaces both functions whenever it sends props, which must not start a second loop.
   const serveRequests = useEffectEvent(async () => {
-    while (true) await sendResponse(createResponse(await takeRequest()));
+    while (true) await sendResponse(await createResponse(await takeRequest()));
   });
 
   useEffect(() => {
@@ -27,9 +27,13 @@ export default function DomExtractor({ takeRequest, sendResponse }: DomExtractor
   return null;
 }
 
-function createResponse({ html, url }: ExtractionRequest): ExtractionResponse {
+async function createResponse({
+  operation,
+  html,
+  url,
+}: ExtractionRequest): Promise<ExtractionResponse> {
   try {
-    return { page: extractPage(html, url) };
+    return { result: await inProcessExtractor[operation](html, url) };
   } catch (error) {
     if (!(error instanceof AppError)) return { error: { message: String(error) } };
     return { error: { message: error.message, code: error.code, details: error.details } };

@@ -72,7 +72,7 @@ it("mounts the web view only while there is work", async () => {
   expect(queryWebView()).toBeNull();
 
   await startExtraction();
-  await callAction("sendResponse", { page: {} });
+  await callAction("sendResponse", { result: {} });
   expect(queryWebView()).not.toBeNull();
 
   await advanceTime(IDLE_TIMEOUT_MS);
@@ -96,9 +96,9 @@ it("sends concurrent pages once each, in turn, and returns each one's result", a
 
   await callAction("takeRequest");
   expect(countInjections("second page")).toBe(0);
-  await callAction("sendResponse", { page: { title: "First" } });
+  await callAction("sendResponse", { result: { title: "First" } });
   await callAction("takeRequest");
-  await callAction("sendResponse", { page: { title: "Second" } });
+  await callAction("sendResponse", { result: { title: "Second" } });
 
   expect([countInjections("first page"), countInjections("second page")]).toEqual([1, 1]);
   expect([await first.outcome, await second.outcome]).toEqual([
@@ -145,7 +145,7 @@ it("uses a new web view for the page after a failure", async () => {
   const failedWebView = queryWebView();
 
   await callAction("sendResponse", { error: { message: "TypeError" } });
-  await callAction("sendResponse", { page: { title: "Second" } });
+  await callAction("sendResponse", { result: { title: "Second" } });
 
   expect(queryWebView() === failedWebView).toBe(false);
   expect([await first.outcome, await second.outcome]).toMatchObject([

@@ -5,11 +5,12 @@ import { AppState, StyleSheet, View } from "react-native";
 
 import { inProcessExtractor } from "../../services/articles/inProcessExtractor";
 import type { Logger } from "../../types/adapters/system";
-import type { ExtractedPage } from "../../types/articles";
+import type { ArticleContent, ExtractedPage } from "../../types/articles";
 import type { ArticleExtractor } from "../../types/dependencies";
 import { AppError } from "../../types/errors";
 import { createWebViewSession, type WebViewSession } from "./createWebViewSession";
 import DomExtractor from "./DomExtractor";
+import type { ExtractionRequest } from "./extractionMessages";
 
 /** Keeps the web view between the pages of one batch, which arrive a download apart. */
 export const IDLE_TIMEOUT_MS = 5_000;
@@ -68,25 +69,29 @@ export function createPhoneExtractor(logger: Logger): PhoneExtractor {
     };
   }
 
-  async function extractInWebView(html: string, url: string): Promise<ExtractedPage> {
-    const response = await openSession().sendRequest({ html, url });
+  async function extractInWebView(request: ExtractionRequest) {
+    const response = await openSession().sendRequest(request);
     idleTimer = setTimeout(() => closeSession("the web view was idle"), IDLE_TIMEOUT_MS);
-    if ("page" in response) return response.page;
+    if ("result" in response) return response.result;
     const { code, message, details } = response.error;
     throw code ? new AppError(code, message, details) : new Error(message);
   }
 
-  async function extractWithFallback(html: string, url: string): Promise<ExtractedPage> {
+  async function extractWithFallback(request: ExtractionRequest) {
     if (notifyHost && AppState.currentState === "active") {
       try {
-        return await extractInWebView(html, url);
+        return await extractInWebView(request);
       } catch (error) {
         if (error instanceof AppError) throw error;
         logger.logWarning("Extraction in the web view failed; extracting in process", error);
         closeSession("the previous request failed");
       }
     }
-    return inProcessExtractor.extractPage(html, url);
+    return inProcessExtractor[request.operation](request.html, request.url);
+  }
+
+  function runRequest<Result>(request: ExtractionRequest) {
+    return mutex.runExclusive(() => extractWithFallback(request)) as Promise<Result>;
   }
 
   function ExtractorHost() {
@@ -110,7 +115,9 @@ export function createPhoneExtractor(logger: Logger): PhoneExtractor {
   }
 
   const articleExtractor: ArticleExtractor = {
-    extractPage: (html, url) => mutex.runExclusive(() => extractWithFallback(html, url)),
+    extractPage: (html, url) => runRequest<ExtractedPage>({ operation: "extractPage", html, url }),
+    sanitizeFragment: (html, url) =>
+      runRequest<ArticleContent>({ operation: "sanitizeFragment", html, url }),
   };
   return { articleExtractor, ExtractorHost };
 }

@@ -1,12 +1,14 @@
-import type { ExtractedPage } from "../../types/articles";
+import type { ArticleContent, ExtractedPage } from "../../types/articles";
+import type { ArticleExtractor } from "../../types/dependencies";
 import type { ErrorCode, ErrorDetails } from "../../types/errors";
 
-export type ExtractionRequest = { html: string; url: string };
+export type ExtractionRequest = { operation: keyof ArticleExtractor; html: string; url: string };
 
 /** `code` and `details` are set when the error was an AppError. */
 export type SerializedError = { message: string; code?: ErrorCode; details?: ErrorDetails };
 
-export type ExtractionResponse = { page: ExtractedPage } | { error: SerializedError };
+export type ExtractionResponse =
+  { result: ExtractedPage | ArticleContent } | { error: SerializedError };
 
 /**
  * The functions that the DOM component calls on the native side. It pulls each page as a call's

@@ -10,12 +10,14 @@ import { getArticleTitle, getMediaKind } from "./feedLabels";
 import { getFeedArticle } from "./listFeedArticles";
 import { decodeEntryContent, findImageUrl } from "./parsing/previewContent";
 
+// A shorter entry is sanitized before the extractor's web view would have started.
+const MAX_IN_PROCESS_LENGTH = 32_000;
 const BLOCK_TAG_PATTERN = /<(p|br|div|[uod]l|h\d|pre|table|blockquote|figure)\b/i;
 const BARE_URL_PATTERN = /https?:\/\/[^\s"]*[^\s".,;:!?)]/g;
 
 /** Returns the sanitized article: the page's text if that was loaded, else the entry's. */
 export async function getFeedArticleBody(
-  dependencies: Pick<Dependencies, "database">,
+  dependencies: Pick<Dependencies, "database" | "articleExtractor">,
   articleId: string,
 ): Promise<ArticleContent> {
   const content = await selectFeedArticleContent(dependencies.database, articleId);
@@ -28,11 +30,14 @@ export async function getFeedArticleBody(
     article.imageUrl && !hasImage
       ? `<p><img src="${escapeAttribute(article.imageUrl)}" alt=""></p>`
       : "";
-  return createArticleContent(image + formatEnclosureLink(article) + html, baseUrl);
+  const fragment = image + formatEnclosureLink(article) + html;
+  return fragment.length > MAX_IN_PROCESS_LENGTH
+    ? dependencies.articleExtractor.sanitizeFragment(fragment, baseUrl)
+    : createArticleContent(fragment, baseUrl);
 }
 
 export async function getReaderArticle(
-  dependencies: Pick<Dependencies, "database">,
+  dependencies: Pick<Dependencies, "database" | "articleExtractor">,
   articleId: string,
 ): Promise<ReaderArticle> {
   const article = await getFeedArticle(dependencies, articleId);
