@@ -4,6 +4,8 @@ export const DAY_MS = 24 * HOUR_MS;
 export const MEGABYTE = 1024 * 1024;
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** The delay after the first and the second failure. The third failure is final. */
+export const LINK_RETRY_DELAYS_MS = [20_000, 120_000];
 export const MAX_PAGE_BYTES = 10 * MEGABYTE;
 export const MAX_PAGE_ELEMENTS = 100_000;
 export const MAX_PAGE_DEPTH = 500;

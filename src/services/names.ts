@@ -1,5 +1,5 @@
 import { AppError } from "../types/errors";
-import { normalizeSearchText } from "./search/normalizeSearchText";
+import { foldText } from "./search/normalizeSearchText";
 import { collapseWhitespace, countCharacters, takePrefix } from "./text";
 
 const MAX_SORT_KEY_LENGTH = 80;
@@ -20,7 +20,7 @@ export function parseName(input: string, maxLength: number): string {
 
 /** Returns a key that ignores case, accents and leading punctuation, and sorts "2" before "10". */
 export function createSortKey(text: string): string {
-  return normalizeSearchText(takePrefix(text, MAX_SORT_KEY_LENGTH))
+  return foldText(takePrefix(text, MAX_SORT_KEY_LENGTH))
     .replace(/^[\s"'“”‘’«»„([{¿¡#*_.-]+/, "")
     .replace(/\d+/g, (digits) => digits.padStart(SORT_NUMBER_WIDTH, "0"));
 }

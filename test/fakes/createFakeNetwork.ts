@@ -27,10 +27,10 @@ export function createFakeNetwork() {
       requests.push({ url, ...options });
       const details = { host: new URL(url).hostname, maxBytes: options.maxBytes };
       const responder = responders.get(url);
-      if (!isOnline || !responder) {
+      const response = typeof responder === "function" ? await responder(options) : responder;
+      if (!isOnline || !response) {
         throw new AppError("network_unreachable", `url ${url} is unreachable`, details);
       }
-      const response = typeof responder === "function" ? await responder(options) : responder;
       if (options.signal?.aborted) {
         throw new AppError("request_aborted", `signal aborted url ${url}`, details);
       }

@@ -15,7 +15,7 @@ dependencies.mediaPicker.nextFiles = [file];
 const OPERATIONS = {
   page: () => downloadLink(dependencies, url),
   feed: () => followFeed(dependencies, { feedUrl: url }),
-  image: () => downloadImage(dependencies, url),
+  image: async () => (await downloadImage(dependencies, url)).image,
   capture: () => saveCapture(dependencies, { kind: "files", files: [file] }),
   opml: () => pickAndImportOpml(dependencies),
 };

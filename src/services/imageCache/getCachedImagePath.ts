@@ -44,7 +44,7 @@ export async function getCachedImagePath(
 
   async function downloadToCache(): Promise<DownloadResult> {
     if (signal?.aborted) return SKIPPED;
-    const image = await downloadImage(dependencies, url);
+    const { image } = await downloadImage(dependencies, url);
     if (!image) return null;
     cache.bytesUntilTrim -= image.bytes.length;
     if (cache.bytesUntilTrim <= 0) {

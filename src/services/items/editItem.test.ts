@@ -32,6 +32,16 @@ it("queues a failed link again when its address is corrected", async () => {
   });
 });
 
+it("drops the old page's details when a link's address is corrected", async () => {
+  const dependencies = createTestDependencies();
+  const body = '<title>Wrong page</title><meta name="description" content="Wrong excerpt">';
+  const itemId = await saveFetchedLink(dependencies, { body });
+
+  await editItem(dependencies, itemId, { url: "example.org/right" });
+
+  expect((await getItemDetail(dependencies, itemId)).excerpt).toBeNull();
+});
+
 it("refuses the address of another link", async () => {
   const dependencies = createTestDependencies();
   await saveLink(dependencies, { url: "example.com/a" });

@@ -9,6 +9,18 @@ import { requireItem } from "./getItem";
 import { notifyLibraryChange, updateItem } from "./itemWrites";
 import { parseNoteFields, parseQuoteFields } from "./textFields";
 
+const EMPTY_PAGE_FIELDS = {
+  fetchedAt: null,
+  thumbnailUrl: null,
+  thumbnailPath: null,
+  excerpt: null,
+  author: null,
+  siteName: null,
+  publishedAt: null,
+  language: null,
+  direction: null,
+};
+
 export type EditableText = { title: string; url: string; body: string; source: string };
 
 /** An omitted field keeps its stored value. */
@@ -83,12 +95,11 @@ function getUrlChanges(dependencies: Dependencies, item: Item, typedUrl: string)
   if (normalizedUrl === item.normalizedUrl) return { url };
   return {
     ...PENDING_STATE,
+    ...EMPTY_PAGE_FIELDS,
     url,
     normalizedUrl,
     domain,
     fetchPriority,
     title: item.hasCustomTitle ? item.title : title,
-    fetchedAt: null,
-    thumbnailUrl: null,
   };
 }

@@ -12,7 +12,7 @@ import { selectArticleHtml } from "../../database/articles";
 import { listImageSources } from "../articles/imageSources";
 import { deleteItems } from "../items/bulkActions";
 import { getItemDetail } from "../items/getItem";
-import { MAX_IMAGE_BYTES } from "../limits";
+import { HOUR_MS, MAX_IMAGE_BYTES } from "../limits";
 import { processPendingLinks } from "./processPendingLinks";
 import { refetchLink } from "./updateSavedCopy";
 
@@ -27,6 +27,11 @@ beforeEach(() => {
 
 async function listSources(itemId) {
   return listImageSources(await selectArticleHtml(dependencies.database, itemId));
+}
+
+function runNextAttempt() {
+  dependencies.advanceTime(HOUR_MS);
+  return processPendingLinks(dependencies);
 }
 
 async function readText(path) {
@@ -83,10 +88,9 @@ it("requests at most 100 images", async () => {
 });
 
 it("downloads an image after reconnection when the connection dropped during its request", async () => {
-  dependencies.httpFetcher.setResponse(IMAGE_URL, () => {
-    dependencies.networkMonitor.setOnline(false);
-    throw new Error("connection reset");
-  });
+  dependencies.httpFetcher.setResponse(IMAGE_URL, () =>
+    dependencies.networkMonitor.setOnline(false),
+  );
   const itemId = await saveFetchedLink(dependencies, ILLUSTRATED_PAGE);
   dependencies.httpFetcher.setResponse(IMAGE_URL, createImageResponse());
   dependencies.networkMonitor.setOnline(true);
@@ -94,6 +98,26 @@ it("downloads an image after reconnection when the connection dropped during its
   await processPendingLinks(dependencies);
 
   expect(await listSources(itemId)).toEqual([expect.stringMatching(/^media\//)]);
+});
+
+it("downloads an image on a later attempt after its server failed", async () => {
+  dependencies.httpFetcher.setResponse(IMAGE_URL, { status: 503 });
+  const itemId = await saveFetchedLink(dependencies, ILLUSTRATED_PAGE);
+  dependencies.httpFetcher.setResponse(IMAGE_URL, createImageResponse());
+
+  await runNextAttempt();
+
+  expect(await listSources(itemId)).toEqual([expect.stringMatching(/^media\//)]);
+});
+
+it("completes the article after three attempts at an image whose server stays down", async () => {
+  dependencies.httpFetcher.setResponse(IMAGE_URL, { status: 503 });
+  const itemId = await saveFetchedLink(dependencies, ILLUSTRATED_PAGE);
+
+  await runNextAttempt();
+  await runNextAttempt();
+
+  expect((await getItemDetail(dependencies, itemId)).extractStatus).toBe("ok");
 });
 
 it("deletes the images that a newer copy no longer uses", async () => {

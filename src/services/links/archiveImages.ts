@@ -11,17 +11,18 @@ import { discardPath } from "../files/fileOperations";
 import { getItemDirectory, splitFileName } from "../files/storagePaths";
 import { hashText } from "../hashText";
 import { requireItem } from "../items/getItem";
-import { MAX_ARTICLE_IMAGES } from "../limits";
+import { LINK_RETRY_DELAYS_MS, MAX_ARTICLE_IMAGES } from "../limits";
 import { isInterrupted } from "../network/fetchResource";
 import { downloadImage } from "./downloadImage";
 import { notifyLinkChange } from "./storeLinkContent";
 
 const IMAGE_CONCURRENCY = 4;
+const COMPLETE_STATE = { extractStatus: "ok", lastError: null } as const;
 const ARCHIVE_NAME_PATTERN = /^(image|thumbnail)-[\da-f-]+\.\w+$/;
 
 /**
- * Downloads a pending link's thumbnail and article images, and marks the link "ok". A missing image
- * is skipped. After an interruption, the link keeps the images so far and stays pending.
+ * Downloads a pending link's thumbnail and article images, and marks the link "ok". After a
+ * transient failure, the link keeps the images so far and stays pending while it has attempts left.
  */
 export async function archiveImages(
   dependencies: Dependencies,
@@ -34,10 +35,12 @@ export async function archiveImages(
   const sources = listImageSources(html ?? "").slice(0, MAX_ARTICLE_IMAGES);
   const urls = removeDuplicates([item.thumbnailUrl ?? "", ...sources]).filter(isRemoteSource);
   try {
-    const paths = await storeImages(dependencies, itemId, urls, signal);
+    const { paths, hasRetryableFailure } = await storeImages(dependencies, itemId, urls, signal);
     const coverPath = getLinkedImagePath(item) ?? urls.map((url) => paths.get(url)).find(Boolean);
     const thumbnailPath = coverPath ? await createThumbnail(dependencies, itemId, coverPath) : null;
-    const isComplete = paths.size === urls.length || !(await isInterrupted(dependencies, signal));
+    const state = hasRetryableFailure
+      ? await getRetryState(dependencies, item, signal)
+      : COMPLETE_STATE;
 
     await database.runTransaction(async (transaction) => {
       const current = await requireItem(transaction, itemId);
@@ -51,13 +54,24 @@ export async function archiveImages(
       }
       await updateItemRows(transaction, [itemId], {
         thumbnailPath: thumbnailPath ?? current.thumbnailPath,
-        extractStatus: isComplete ? "ok" : "pending",
+        ...state,
       });
     });
     notifyLinkChange(dependencies, itemId);
   } finally {
     await discardUnusedImages(dependencies, itemId);
   }
+}
+
+async function getRetryState(
+  dependencies: Dependencies,
+  { attemptCount }: Item,
+  signal?: AbortSignal,
+) {
+  if (await isInterrupted(dependencies, signal)) return {};
+  const retryDelayMs = LINK_RETRY_DELAYS_MS[attemptCount];
+  if (retryDelayMs === undefined) return COMPLETE_STATE;
+  return { attemptCount: attemptCount + 1, nextAttemptAt: dependencies.getNow() + retryDelayMs };
 }
 
 function isRemoteSource(source: string): boolean {
@@ -83,12 +97,14 @@ async function storeImages(
   const directory = getItemDirectory(itemId);
   const storedNames = await fileStore.listNames(directory);
   const paths = new Map<string, string>();
+  let hasRetryableFailure = false;
 
   async function storeImage(url: string) {
     const stem = getImageStem(url);
     let name = storedNames.find((storedName) => storedName.startsWith(stem));
     if (!name) {
-      const image = await downloadImage(dependencies, url, signal);
+      const { image, isRetryable } = await downloadImage(dependencies, url, signal);
+      hasRetryableFailure ||= isRetryable;
       if (!image) return;
       name = `${stem}${image.extension}`;
       await fileStore.writeBytes(`${directory}/${name}`, image.bytes);
@@ -98,7 +114,7 @@ async function storeImages(
 
   const queue = new PQueue({ concurrency: IMAGE_CONCURRENCY });
   await queue.addAll(urls.map((url) => () => storeImage(url))).finally(() => queue.onIdle());
-  return paths;
+  return { paths, hasRetryableFailure };
 }
 
 async function discardUnusedImages(dependencies: Dependencies, itemId: string) {

@@ -1,4 +1,6 @@
+import type { HttpResponse } from "../../types/adapters/network";
 import type { Dependencies } from "../../types/dependencies";
+import { hasErrorCode } from "../../types/errors";
 import { getFileMimeType, getMimeExtension, GENERIC_MIME_TYPE } from "../files/mediaTypes";
 import { MAX_IMAGE_BYTES } from "../limits";
 import { fetchResource } from "../network/fetchResource";
@@ -9,20 +11,38 @@ const IMAGE_HEADERS = { Accept: "image/webp,image/jpeg,image/png,image/*;q=0.8" 
 /** `extension` includes its dot. */
 export type DownloadedImage = { bytes: Uint8Array; extension: string };
 
-/** Returns null when the request fails or the response is not an image. */
+/** `image` is null after a failure. `isRetryable` tells whether a later request may succeed. */
 export async function downloadImage(
   dependencies: Pick<Dependencies, "httpFetcher">,
   url: string,
   signal?: AbortSignal,
-): Promise<DownloadedImage | null> {
-  const options = { maxBytes: MAX_IMAGE_BYTES, headers: IMAGE_HEADERS, signal };
-  const response = await fetchResource(dependencies, url, options).catch(() => null);
-  if (!response || response.body.length === 0) return null;
+): Promise<{ image: DownloadedImage | null; isRetryable: boolean }> {
+  try {
+    const options = { maxBytes: MAX_IMAGE_BYTES, headers: IMAGE_HEADERS, signal };
+    return {
+      image: readImage(await fetchResource(dependencies, url, options)),
+      isRetryable: false,
+    };
+  } catch (error) {
+    return { image: null, isRetryable: isTransientError(error) };
+  }
+}
+
+function readImage({ body, headers, finalUrl }: HttpResponse): DownloadedImage | null {
   const mimeType = getFileMimeType({
-    name: new URL(response.finalUrl).pathname,
-    mimeType: response.headers["content-type"] ?? null,
+    name: new URL(finalUrl).pathname,
+    mimeType: headers["content-type"] ?? null,
   });
-  if (!mimeType.startsWith("image/") && mimeType !== GENERIC_MIME_TYPE) return null;
+  const isImage = mimeType.startsWith("image/") || mimeType === GENERIC_MIME_TYPE;
+  if (!isImage || body.length === 0) return null;
   // Decoders identify a raster format by its content, so an unknown one can be named .jpg.
-  return { bytes: response.body, extension: getMimeExtension(mimeType) || ".jpg" };
+  return { bytes: body, extension: getMimeExtension(mimeType) || ".jpg" };
+}
+
+function isTransientError(error: unknown): boolean {
+  if (hasErrorCode(error, "http_status")) {
+    const status = Number(error.details.status);
+    return status === 429 || status >= 500;
+  }
+  return hasErrorCode(error, "network_unreachable", "request_timeout", "request_aborted");
 }

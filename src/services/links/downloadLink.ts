@@ -2,13 +2,14 @@ import type { HttpResponse } from "../../types/adapters/network";
 import type { ExtractedPage } from "../../types/articles";
 import type { Dependencies } from "../../types/dependencies";
 import { decodeText } from "../decodeText";
-import { getFileMimeType, parseMimeType } from "../files/mediaTypes";
+import { getFileMimeType } from "../files/mediaTypes";
 import { MAX_PAGE_BYTES } from "../limits";
 import { fetchResource } from "../network/fetchResource";
 import { decodeUrlText } from "./webUrls";
 
 const PAGE_HEADERS = { Accept: "text/html,application/xhtml+xml,*/*;q=0.8" };
-const PDF_SIGNATURE = "%PDF-";
+const PDF_SIGNATURE_PATTERN = /^[^<]*%PDF-\d/;
+const PDF_HEADER_BYTES = 1024;
 
 /** `name` is null when neither the response nor its URL names a file. */
 export type DownloadedFile = { name: string | null; mimeType: string; bytes: Uint8Array };
@@ -38,11 +39,13 @@ export async function downloadLink(
 }
 
 function getResponseMimeType({ body, headers }: HttpResponse, name: string | null): string {
-  const signature = String.fromCharCode(...body.subarray(0, PDF_SIGNATURE.length));
-  if (signature === PDF_SIGNATURE) return "application/pdf";
+  const header = String.fromCharCode(...body.subarray(0, PDF_HEADER_BYTES));
+  if (PDF_SIGNATURE_PATTERN.test(header)) return "application/pdf";
   const contentType = headers["content-type"];
-  if (!contentType) return "text/html";
-  return getFileMimeType({ name: name ?? "", mimeType: parseMimeType(contentType) });
+  if (!contentType || body.length === 0) return "text/html";
+  const mimeType = getFileMimeType({ name: name ?? "", mimeType: contentType });
+  // Without the signature, it is an error message that was sent under the PDF's content type.
+  return mimeType === "application/pdf" ? "text/html" : mimeType;
 }
 
 function getFileName({ headers, finalUrl }: HttpResponse): string | null {

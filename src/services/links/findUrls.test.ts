@@ -19,6 +19,8 @@ it.each([
     "https://example.com/web/2020/https://example.org/a",
     ["https://example.com/web/2020/https://example.org/a"],
   ],
+  ["https://example.com/Washington,_D.C.", ["https://example.com/Washington,_D.C."]],
+  ["A title\nhttps://example.com/Hello!", ["https://example.com/Hello!"]],
   ["edit notes.md tonight", []],
   ["ftp://example.com/a", []],
 ])("finds in %j the URLs %j", (text, expected) => {

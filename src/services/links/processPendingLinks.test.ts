@@ -175,10 +175,7 @@ describe("an unreachable link", () => {
   });
 
   it("does not count a request during which the device went offline", async () => {
-    await saveFetchedLink(dependencies, () => {
-      dependencies.networkMonitor.setOnline(false);
-      throw new Error("connection reset");
-    });
+    await saveFetchedLink(dependencies, () => dependencies.networkMonitor.setOnline(false));
 
     expect(await getItemDetail(dependencies, itemId)).toMatchObject({
       extractStatus: "pending",

@@ -6,14 +6,12 @@ import { AppError, hasErrorCode } from "../../types/errors";
 import type { Item } from "../../types/items";
 import { describeError } from "../describeError";
 import { requireItem } from "../items/getItem";
+import { LINK_RETRY_DELAYS_MS } from "../limits";
 import { isInterrupted } from "../network/fetchResource";
 import { archiveImages } from "./archiveImages";
 import { downloadLink } from "./downloadLink";
 import { PENDING_STATE } from "./saveLink";
 import { notifyLinkChange, storeFile, storePage } from "./storeLinkContent";
-
-/** The delay after the first and the second failure. The third failure is final. */
-const RETRY_DELAYS_MS = [20_000, 120_000];
 
 // Only this many links are queued at a time, so a new save overtakes a large import.
 const QUEUE_WINDOW_SIZE = 16;
@@ -115,7 +113,7 @@ function getFailureChanges(item: Item, error: unknown, now: number): Partial<Ite
     "page_too_complex",
     "article_not_found",
   );
-  const retryDelayMs = isPermanent ? undefined : RETRY_DELAYS_MS[item.attemptCount];
+  const retryDelayMs = isPermanent ? undefined : LINK_RETRY_DELAYS_MS[item.attemptCount];
   const failure = { attemptCount: item.attemptCount + 1, lastError: describeError(error) };
   if (retryDelayMs !== undefined) return { ...failure, nextAttemptAt: now + retryDelayMs };
   // The feed entry's text becomes the saved copy, and the queue continues with its images.

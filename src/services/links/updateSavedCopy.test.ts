@@ -45,3 +45,23 @@ it("gives a failed link all of its attempts again on Retry", async () => {
     attemptCount: 0,
   });
 });
+
+it.each([
+  [
+    "a JSON error",
+    { headers: { "content-type": "application/json" }, body: '{"error":"expired"}' },
+  ],
+  ["an empty body", { status: 202, headers: { "content-type": "application/pdf" } }],
+  ["a sign-in page", createPageResponse({ title: "Sign in" })],
+])("keeps a saved PDF when fetching again returns %s", async (_description, response) => {
+  const dependencies = createTestDependencies();
+  const itemId = await saveFetchedLink(dependencies, { body: "%PDF-1.7" });
+  const storedItem = await getItemDetail(dependencies, itemId);
+  dependencies.httpFetcher.setResponse(ARTICLE_URL, response);
+
+  await expect(refetchLink(dependencies, itemId)).rejects.toMatchObject({
+    code: "file_type_changed",
+  });
+
+  expect(await getItemDetail(dependencies, itemId)).toEqual(storedItem);
+});

@@ -5,7 +5,7 @@ import { AppError } from "../../types/errors";
 import type { Item } from "../../types/items";
 import { requireItem } from "../items/getItem";
 import { assertOnline } from "../network/fetchResource";
-import { downloadLink } from "./downloadLink";
+import { downloadLink, type LinkContent } from "./downloadLink";
 import { FETCH_PRIORITY, PENDING_STATE } from "./saveLink";
 import { notifyLinkChange, storeFile, storePage } from "./storeLinkContent";
 
@@ -23,6 +23,7 @@ export async function refetchLink(dependencies: Dependencies, itemId: string): P
   await assertOnline(dependencies);
   const item = await requireItem(dependencies.database, itemId);
   const content = await downloadLink(dependencies, item.url ?? "");
+  assertSameFileType(item, content);
   if ("file" in content) {
     await storeFile(dependencies, item, content.file);
     await retryLink(dependencies, itemId);
@@ -55,6 +56,17 @@ function assertComparableLength(item: Item, { article }: ExtractedPage) {
     throw new AppError(
       "article_shorter",
       `wordCount ${article.wordCount} is less than half of the stored ${item.wordCount}`,
+    );
+  }
+}
+
+/** An expired link to a file often answers 200, with an error message or a sign-in page. */
+function assertSameFileType(item: Item, content: LinkContent) {
+  const mimeType = "file" in content ? content.file.mimeType : "text/html";
+  if (item.mediaPath !== null && mimeType !== item.mimeType) {
+    throw new AppError(
+      "file_type_changed",
+      `mimeType ${mimeType} differs from the stored ${item.mimeType}`,
     );
   }
 }

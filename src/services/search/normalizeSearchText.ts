@@ -6,6 +6,7 @@ const UNSPACED_CHARACTER_PATTERN = new RegExp(`[${UNSPACED_SCRIPT_RANGES}]`, "g"
 // Soft hyphens, accents, Hebrew and Arabic vowel points, and variation selectors.
 const IGNORED_MARK_PATTERN =
   /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\ufe00-\ufe0f\u00ad]/g;
+const SYMBOL_PATTERN = /[^\p{L}\p{N}\p{M} ]/gu;
 const NON_ASCII_RUN_PATTERN = /[\u0080-\uffff][\u0080-\uffff ]*/g;
 
 /** Letters that Unicode does not decompose into a base letter and a mark. */
@@ -24,15 +25,22 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join("")}]`, "g");
 
-/**
- * Folds case and accents, and makes each character of an unspaced script a token of its own.
- * Indexed text and queries both pass through this function; changing it requires a reindex.
- */
-export function normalizeSearchText(text: string): string {
-  return text.replace(NON_ASCII_RUN_PATTERN, normalizeNonAsciiRun).toLowerCase();
+/** Folds case and accents, and makes each character of an unspaced script a word of its own. */
+export function foldText(text: string): string {
+  return text.replace(NON_ASCII_RUN_PATTERN, foldNonAsciiRun).toLowerCase();
 }
 
-function normalizeNonAsciiRun(run: string): string {
+/**
+ * Like `foldText`, but also turns symbols into spaces: FTS5 takes newer ones, such as most emoji,
+ * for letters. Indexed text and queries both pass through it; changing it requires a reindex.
+ */
+export function normalizeSearchText(text: string): string {
+  return text
+    .replace(NON_ASCII_RUN_PATTERN, (run) => foldNonAsciiRun(run).replace(SYMBOL_PATTERN, " "))
+    .toLowerCase();
+}
+
+function foldNonAsciiRun(run: string): string {
   return run
     .replace(/[™℠]/g, " ")
     .normalize("NFKD")

@@ -77,6 +77,8 @@ it.each([
   ["C++", "Learn C++", ["C"]],
   ["AND", "salt and pepper", ["and"]],
   ["a:b", "ratio a:b", ["a", "b"]],
+  ["500", "Only 500₽", ["500"]],
+  ["yum", "🥑yum🥰", ["yum"]],
   ["train", "🚂train🥐", ["train"]],
 ])("finds %j in %j and highlights %j", async (text, body, expected) => {
   await saveNote(dependencies, "Note", { body });

@@ -1,6 +1,6 @@
 import type { TagWithCount } from "../../types/items";
 import { removeDuplicates } from "../arrays";
-import { normalizeSearchText } from "../search/normalizeSearchText";
+import { foldText } from "../search/normalizeSearchText";
 import { parseTagName } from "./assignTags";
 
 const MAX_COMPLETION_COUNT = 3;
@@ -18,9 +18,9 @@ export function parseTagInput({ names, text }: TagInput): string[] {
 
 /** Returns unassigned tags that contain the typed text: prefix matches first, then the most used. */
 export function completeTagNames(tags: TagWithCount[], { names, text }: TagInput): string[] {
-  const query = normalizeSearchText(text.replace(/^[\s#]+/, "").trim());
+  const query = foldText(text.replace(/^[\s#]+/, "").trim());
   return tags
-    .map((tag) => ({ ...tag, matchIndex: normalizeSearchText(tag.name).indexOf(query) }))
+    .map((tag) => ({ ...tag, matchIndex: foldText(tag.name).indexOf(query) }))
     .filter((tag) => tag.matchIndex >= 0 && !names.includes(tag.name))
     .sort(
       (left, right) =>

@@ -58,6 +58,14 @@ describe("finds", () => {
     ]);
   });
 
+  it("does not take a script-only bot check for the baseline", async () => {
+    await runHourlyChecks([{ status: 202, body: "<script>verifyBrowser()</script>" }]);
+
+    await checkPages(["a", "b"]);
+
+    expect(await listTitles(dependencies)).toEqual([]);
+  });
+
   it("ignores links that return after an empty page", async () => {
     await checkPages(["a", "b"], [], ["a", "b"]);
 

@@ -16,7 +16,7 @@ it.each([
     '<a href="#top"><a href="/news/"><a href="mailto:a@example.com"><a href="javascript:void(0)">',
     [],
   ],
-  ['<!-- <a href="/a"> --><script>"<a href=/b>"</script>', []],
+  ['<!-- <a href="/a"> --><script>"<a href=/b>"</script><a>', []],
 ])("finds in %s the links %j", async (html, expected) => {
   expect(await listUrls(html)).toEqual(expected);
 });

@@ -1,3 +1,4 @@
+import { AppError } from "../../types/errors";
 import { normalizeUrl } from "../links/normalizeUrl";
 import { decodeUrlText, resolveWebUrl } from "../links/webUrls";
 import { scanHtmlTags } from "../scanHtmlTags";
@@ -13,9 +14,11 @@ export async function findPageLinks(
   const links = new Map<string, string>();
   const normalizedPageUrl = normalizeUrl(pageUrl);
   const filterText = decodeUrlText(filter ?? "").toLowerCase();
+  const tagNames = new Set<string>();
   let baseUrl: string | null = null;
 
   await scanHtmlTags(html, (name, { href }) => {
+    tagNames.add(name);
     if (!href || links.size === MAX_KNOWN_LINKS) return;
     if (name === "base") baseUrl ??= resolveWebUrl(href, pageUrl);
     if (name !== "a" || /^#(?![/!])/.test(href)) return;
@@ -25,5 +28,9 @@ export async function findPageLinks(
     if (normalizedUrl !== normalizedPageUrl && !links.has(normalizedUrl))
       links.set(normalizedUrl, url);
   });
+  // As a baseline, such a page (often a bot check) would make every real link look new.
+  if (tagNames.has("script") && !tagNames.has("a")) {
+    throw new AppError("page_needs_script", `pageUrl ${pageUrl} has a script and no anchor`);
+  }
   return links;
 }
