@@ -9,6 +9,15 @@ import { createStyleHook } from "../theme/useTheme";
 const PARSER = MarkdownIt({ linkify: true });
 // "notes.md" is a file name more often than a Moldovan site.
 PARSER.linkify.set({ fuzzyLink: false, fuzzyEmail: false });
+PARSER.core.ruler.before(
+  "inline",
+  "checkboxes",
+  ({ tokens }: { tokens: { type: string; content: string }[] }) => {
+    for (const token of tokens.filter(({ type }) => type === "inline")) {
+      token.content = token.content.replace(/^\[ \] /, "☐ ").replace(/^\[x\] /i, "☑ ");
+    }
+  },
+);
 
 const RULES: RenderRules = {
   // The default rule would request the image from its server.
@@ -45,6 +54,7 @@ export function MarkdownText({
 }
 
 const useStyles = createStyleHook((colors) => {
+  const block = { marginVertical: SPACE.xs };
   const heading = { fontFamily: FONTS.serifBold, marginTop: SPACE.md };
   const code = {
     fontFamily: MONOSPACE_FONT,
@@ -65,18 +75,21 @@ const useStyles = createStyleHook((colors) => {
     // Each weight is a family of its own; a weight or style on top would select a system font.
     strong: { fontFamily: FONTS.serifBold, fontWeight: "normal" },
     em: { fontFamily: FONTS.serifItalic, fontStyle: "normal" },
+    bullet_list: block,
+    ordered_list: block,
     link: { color: colors.primary },
     blockquote: {
+      ...block,
       marginLeft: 0,
       paddingLeft: SPACE.md,
       borderColor: colors.accent,
       backgroundColor: "transparent",
     },
     code_inline: { ...code, padding: 0 },
-    code_block: code,
-    fence: code,
+    code_block: { ...code, ...block },
+    fence: { ...code, ...block },
     hr: { marginVertical: SPACE.md, backgroundColor: colors.border },
-    table: { borderColor: colors.border },
+    table: { ...block, borderColor: colors.border },
     tr: { borderColor: colors.border },
   });
 });

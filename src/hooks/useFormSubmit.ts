@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { shallowEqual } from "react-redux";
 
 import { describeError } from "../services/describeError";
 import { AppError, type ErrorCode } from "../types/errors";
@@ -17,6 +18,7 @@ const FIELDS_BY_ERROR_CODE: Partial<Record<ErrorCode, FieldName>> = {
   feed_invalid: "url",
   feed_truncated: "url",
   feed_already_followed: "url",
+  watcher_exists: "url",
   title_required: "title",
   note_empty: "title",
   quote_empty: "body",
@@ -28,17 +30,25 @@ const FIELDS_BY_ERROR_CODE: Partial<Record<ErrorCode, FieldName>> = {
   file_unreadable: "files",
 };
 
-/** Runs `saveForm`. An input error is returned under its field; any other becomes a toast. */
+/**
+ * Runs `saveForm`. An input error is returned under its field until one of `fieldValues` changes;
+ * any other error becomes a toast.
+ */
 export function useFormSubmit<Args extends unknown[]>(
+  fieldValues: unknown[],
   saveForm: (...args: Args) => Promise<unknown>,
 ) {
   const reportError = useErrorReporter();
   const [errors, setErrors] = useState<FieldErrors>({});
-  const clearErrors = () => setErrors({});
+  const [previousValues, setPreviousValues] = useState(fieldValues);
+  if (!shallowEqual(previousValues, fieldValues)) {
+    setPreviousValues(fieldValues);
+    setErrors({});
+  }
 
   const [submitForm, isSubmitting] = useAsyncAction(
     (...args: Args) => {
-      clearErrors();
+      setErrors({});
       return saveForm(...args);
     },
     (error) => {
@@ -47,5 +57,5 @@ export function useFormSubmit<Args extends unknown[]>(
       else reportError(error);
     },
   );
-  return { submitForm, isSubmitting, errors, clearErrors };
+  return { submitForm, isSubmitting, errors };
 }

@@ -26,7 +26,7 @@ function EditForm({ item }: { item: ItemDetail }) {
   const fieldProps = { text, errors, onChange: changeText };
 
   function renderTextFields() {
-    if (item.type === "note") return <NoteFields {...fieldProps} />;
+    if (item.type === "note") return <NoteFields isTall {...fieldProps} />;
     if (item.type === "quote") return <QuoteFields {...fieldProps} />;
     return <TitleField {...fieldProps} />;
   }

@@ -11,6 +11,7 @@ import { SearchField } from "../components/search/SearchField";
 import { SearchFilters } from "../components/search/SearchFilters";
 import { SearchResultRow } from "../components/search/SearchResultRow";
 import { QueryFallback, StatusMessage } from "../components/StatusMessage";
+import { matchesWordBeginnings } from "../services/search/searchTerms";
 import { useSearchItemsInfiniteQuery } from "../store/libraryApi";
 import type { ScreenProps } from "../types/navigation";
 import type { SearchFilter } from "../types/search";
@@ -42,7 +43,11 @@ export function SearchScreen({ navigation }: ScreenProps<"Search">) {
         <StatusMessage
           icon="search-outline"
           title={`Nothing found for “${text}”`}
-          message="Check the spelling, or try fewer words."
+          message={
+            matchesWordBeginnings(text)
+              ? "Check the spelling, or try fewer words."
+              : "Type more of the word, or check the spelling."
+          }
         >
           {isFilterActive(filter) && (
             <ActionButton label="Clear filters" variant="tonal" onPress={() => setFilter({})} />

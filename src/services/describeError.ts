@@ -43,6 +43,7 @@ const INPUT_ERROR_MESSAGES: ErrorMessages<InputErrorCode> = {
   url_invalid: "That doesn't look like a web address.",
   url_scheme_unsupported: "Use a web address that starts with http or https.",
   url_taken: "Another item already has this address.",
+  watcher_exists: "You already watch this page.",
   note_empty: "Add a title or some text.",
   quote_empty: "Enter the quote.",
   title_required: "Enter a title.",

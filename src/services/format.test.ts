@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 
-import { formatAge, formatBytes, formatCount, formatDuration } from "./format";
+import { addQuotationMarks, formatAge, formatBytes, formatCount, formatDuration } from "./format";
 
 it.each([
   [0, "0 bytes"],
@@ -34,4 +34,8 @@ it.each([
   ["Mar 5, 2024", new Date(2024, 2, 5)],
 ])("formats an age as %s at noon on March 10, 2025", (expected, date) => {
   expect(formatAge(date.getTime(), new Date(2025, 2, 10, 12).getTime())).toBe(expected);
+});
+
+it.each(["Go slowly.", "“Go slowly.”"])("shows %s with one pair of quotation marks", (text) => {
+  expect(addQuotationMarks(text)).toBe("“Go slowly.”");
 });

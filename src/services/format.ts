@@ -61,3 +61,7 @@ export function formatAge(timestamp: number, now: number): string {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+export function addQuotationMarks(text: string): string {
+  return /^["“„«「]/.test(text) ? text : `“${text}”`;
+}

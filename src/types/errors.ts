@@ -24,6 +24,7 @@ export type InputErrorCode =
   | "url_invalid"
   | "url_scheme_unsupported"
   | "url_taken"
+  | "watcher_exists"
   | "note_empty"
   | "quote_empty"
   | "title_required"

@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { useImage } from "expo-image";
 
 import { createBackup, listBackups } from "../../src/services/backup/localBackups";
+import { createCollection } from "../../src/services/collections/collections";
 import { listMatchingItemIds } from "../../src/services/items/listItems";
 import { AppError } from "../../src/types/errors";
 import { readFileBytes } from "../backup/backupFiles";
@@ -124,6 +125,27 @@ it("applies the settings of a restored backup", async () => {
   await pressControl("Back");
 
   expect(await findControl("Off", "radio")).toBeChecked();
+});
+
+it("closes a collection that the restored backup does not have", async () => {
+  const dependencies = createTestDependencies();
+  await createBackup(dependencies, "manual");
+  await createCollection(dependencies, { name: "Later" });
+  await renderApp(dependencies);
+  await pressControl("Collections", "tab");
+  await pressControl(/^Later/);
+  await pressControl("More", "tab");
+  await pressControl(/^Settings/);
+  await pressControl("Restore");
+
+  await pressControl(/Manual · 0 items/);
+  await pressControl("Replace library");
+  await pressControl("OK");
+  await pressControl("Back");
+  await pressControl("Back");
+  await pressControl("Collections", "tab");
+
+  expect(await screen.findByText("No collections yet")).toBeOnTheScreen();
 });
 
 it("deletes a backup after confirmation", async () => {

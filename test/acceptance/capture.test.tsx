@@ -170,3 +170,13 @@ describe("recording", () => {
     await waitFor(() => expect(audioDevice.state.deletedRecordings).toHaveLength(1));
   });
 });
+
+it("removes a field's error when the field is edited", async () => {
+  await openCaptureTab("Link");
+  await pressControl("Save");
+  await screen.findByText("Enter a web address.");
+
+  await enterText("Address", "e");
+
+  expect(screen.queryByText("Enter a web address.")).toBeNull();
+});

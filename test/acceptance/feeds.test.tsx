@@ -139,7 +139,7 @@ describe("subscribing", () => {
     await chooseOption("Feeds", "Import OPML");
 
     expect(await screen.findByText("Added 1 feed")).toBeOnTheScreen();
-    expect(screen.getByText("Skipped 1 feed that you already follow.")).toBeOnTheScreen();
+    expect(screen.getByText("Skipped 1 duplicate feed.")).toBeOnTheScreen();
   });
 
   it("shows a feed's error until Retry succeeds", async () => {

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { saveCapture } from "../../src/services/capture/saveCapture";
+import { addTags } from "../../src/services/items/bulkActions";
+import { listMatchingItemIds } from "../../src/services/items/listItems";
 import { createExternalFile, createTestDependencies } from "../createTestDependencies";
 import { searchTitles } from "../libraryFixtures";
 import { enterText, findControl, pressControl, renderApp } from "../renderApp";
@@ -38,6 +40,30 @@ it("shows an edit after it is saved", async () => {
   await pressControl("Save");
 
   expect(await findControl("Packing list", "heading")).toBeOnTheScreen();
+});
+
+it("keeps a tag that was added elsewhere while the title was being edited", async () => {
+  const dependencies = await openItem(NOTE);
+  await pressControl("Edit");
+  await enterText("Title", "Packing list");
+  await addTags(dependencies, await listMatchingItemIds(dependencies, {}), ["spring"]);
+
+  await pressControl("Save");
+
+  expect(await searchTitles(dependencies, "spring")).toEqual(["Packing list"]);
+});
+
+it("shows an untitled note's first line once", async () => {
+  await openItem({ kind: "note", title: "", body: "Sample" });
+  await findControl("Edit");
+
+  expect(screen.getAllByText("Sample")).toHaveLength(1);
+});
+
+it("shows a note's task list with checkboxes", async () => {
+  await openItem({ ...NOTE, body: "- [ ] Socks" });
+
+  expect(await screen.findByText("☐ Socks")).toBeOnTheScreen();
 });
 
 it("asks before leaving an unsaved edit", async () => {

@@ -1,6 +1,6 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { saveLink } from "../../src/services/links/saveLink";
+import { FETCH_PRIORITY, saveLink } from "../../src/services/links/saveLink";
 import { createTestDependencies } from "../createTestDependencies";
 import {
   ARTICLE_URL,
@@ -79,4 +79,21 @@ it("fills in a failed card after Retry", async () => {
   await pressControl("Retry");
 
   expect(await findControl(/^Night trains/)).toBeOnTheScreen();
+});
+
+it("moves an imported link to the front of the queue when it is opened", async () => {
+  const dependencies = createTestDependencies();
+  const { database, networkMonitor } = dependencies;
+  networkMonitor.setOnline(false);
+  await saveLink(dependencies, { url: ARTICLE_URL, title: "Imported" });
+  await database.runStatement("UPDATE items SET fetchPriority = ?", [FETCH_PRIORITY.bulk]);
+  await renderApp(dependencies);
+
+  await pressControl(/^Imported/);
+
+  await waitFor(async () =>
+    expect(await database.getRows("SELECT fetchPriority FROM items")).toEqual([
+      { fetchPriority: FETCH_PRIORITY.interactive },
+    ]),
+  );
 });

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import type { FieldErrors } from "../../hooks/useFormSubmit";
 import type { EditableText } from "../../services/items/editItem";
@@ -56,7 +57,7 @@ export function AddressField({
   );
 }
 
-export function NoteFields(props: TextFieldsProps) {
+export function NoteFields({ isTall, ...props }: TextFieldsProps & { isTall?: boolean }) {
   const { text, onChange } = props;
   const [isPreviewing, setIsPreviewing] = useState(false);
   const hasBody = text.body.trim() !== "";
@@ -71,6 +72,7 @@ export function NoteFields(props: TextFieldsProps) {
         <TextField
           label="Text"
           placeholder="Markdown works here"
+          style={isTall && styles.tallInput}
           multiline
           value={text.body}
           onChangeText={(body) => onChange({ body })}
@@ -109,3 +111,5 @@ export function QuoteFields(props: TextFieldsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ tallInput: { minHeight: 300, maxHeight: 300 } });

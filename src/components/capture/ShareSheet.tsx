@@ -23,7 +23,7 @@ export function ShareSheet({ draft }: { draft: ShareDraft }) {
   const organization = useOrganizationInput({});
   const [content, setContent] = useState({ ...EMPTY_CAPTURE_INPUT, ...draft.content });
   const [discardDraft] = useAsyncAction(() => discardShareDraft(dependencies, draft.id));
-  const form = useFormSubmit(async () => {
+  const form = useFormSubmit([content, organization.tagInput], async () => {
     showResult(
       await saveShareDraft(
         dependencies,
@@ -56,7 +56,7 @@ export function ShareSheet({ draft }: { draft: ShareDraft }) {
       {kind === "link" && <AddressField text={content} {...fieldProps} />}
       {kind === "note" && <NoteFields text={content} {...fieldProps} />}
       {kind === "files" && <AttachmentFields input={content} {...fieldProps} />}
-      {notes ? (
+      {notes && notes !== title ? (
         <Typography variant="caption" color="textMuted" numberOfLines={3}>
           Added to notes: {notes}
         </Typography>

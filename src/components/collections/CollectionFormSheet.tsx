@@ -29,7 +29,7 @@ export function CollectionFormSheet({ collection, onCreated, onClose }: Collecti
   const initialColor = collection?.color ?? COLLECTION_COLORS[0].value;
   const [name, setName] = useState(initialName);
   const [color, setColor] = useState(initialColor);
-  const form = useFormSubmit(async () => {
+  const form = useFormSubmit([name], async () => {
     if (collection) {
       await editCollection(dependencies, collection.id, { name, color });
     } else {

@@ -15,7 +15,7 @@ export function ArticleMenu({ article, onClose }: ArticleMenuProps) {
       saveAction,
       browserAction,
       { title: "Open externally", icon: "open-outline", onPress: () => openExternally(url) },
-      { title: "Share", icon: "share-outline", onPress: () => shareText(url) },
+      { title: "Share link", icon: "share-outline", onPress: () => shareText(url) },
       { title: "Copy link", icon: "copy-outline", onPress: () => copyText(url) },
     ];
   }

@@ -14,7 +14,7 @@ export function EditFeedSheet({ feed, onClose }: { feed: FeedEdit; onClose: () =
   const dependencies = useDependencies();
   const [initialEdit] = useState({ ...feed, groupName: feed.groupName ?? "" });
   const [edit, setEdit] = useState(initialEdit);
-  const form = useFormSubmit(() => editFeed(dependencies, edit).then(onClose));
+  const form = useFormSubmit([edit], () => editFeed(dependencies, edit).then(onClose));
   return (
     <FormSheet
       title="Edit feed"

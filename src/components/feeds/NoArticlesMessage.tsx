@@ -16,7 +16,7 @@ const MESSAGES = {
   all: {
     icon: "newspaper-outline",
     title: "No articles",
-    message: "Nothing has arrived in the last 90 days.",
+    message: "Articles appear here as they arrive, and stay for 90 days.",
   },
 } as const;
 

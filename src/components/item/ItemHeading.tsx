@@ -1,7 +1,12 @@
 import { StyleSheet } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
-import { formatDate, formatReadingTime, joinDetails } from "../../services/format";
+import {
+  addQuotationMarks,
+  formatDate,
+  formatReadingTime,
+  joinDetails,
+} from "../../services/format";
 import { RADIUS } from "../../theme/tokens";
 import type { ItemDetail, ItemOrigin } from "../../types/items";
 import { Column } from "../Flex";
@@ -20,6 +25,8 @@ const ORIGIN_LABELS: Record<ItemOrigin, string> = {
 export function ItemHeading({ item }: { item: ItemDetail }) {
   const navigation = useAppNavigation();
   const { type, title, mediaPath, wordCount } = item;
+  // The title of a quote or an untitled note only repeats the start of its text.
+  const hasOwnTitle = type === "note" ? item.hasCustomTitle : type !== "quote";
   const byline = joinDetails(
     item.quoteSource,
     item.author,
@@ -36,7 +43,7 @@ export function ItemHeading({ item }: { item: ItemDetail }) {
           onPress={() => navigation.navigate("ImageViewer", { path: mediaPath, label: title })}
           pressedScale={0.99}
         >
-          <ItemThumbnail item={item} style={styles.photo} />
+          <ItemThumbnail item={item} contentFit="contain" style={styles.photo} />
         </Touchable>
       ) : null}
       <Column gap="sm">
@@ -47,11 +54,12 @@ export function ItemHeading({ item }: { item: ItemDetail }) {
             getFileLabel(item),
           )}
         </Typography>
-        {type === "quote" ? (
+        {type === "quote" && (
           <Typography variant="quote" selectable style={styles.quote}>
-            “{item.body}”
+            {addQuotationMarks(item.body ?? "")}
           </Typography>
-        ) : (
+        )}
+        {hasOwnTitle && (
           <Typography role="heading" variant="title" selectable>
             {title}
           </Typography>

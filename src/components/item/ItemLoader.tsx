@@ -24,7 +24,7 @@ export function ItemLoader({
         <>
           <TitleBar hasBackButton />
           {item === null ? (
-            <StatusMessage icon="trash-outline" title="This item was deleted" />
+            <StatusMessage icon="trash-outline" title="This item has been deleted" />
           ) : (
             <QueryFallback query={query} />
           )}

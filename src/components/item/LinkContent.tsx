@@ -1,3 +1,4 @@
+import { useFetchPriority } from "../../hooks/library/useFetchPriority";
 import { useItemActions } from "../../hooks/library/useItemActions";
 import { useItemToggles } from "../../hooks/library/useItemToggles";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
@@ -12,6 +13,7 @@ import { Typography } from "../Typography";
 export function LinkContent({ item }: { item: ItemDetail }) {
   const navigation = useAppNavigation();
   const { openFile, openBrowser } = useItemActions(item);
+  useFetchPriority(item);
   const hasArticle = item.wordCount !== null;
   const hasFile = item.mediaPath !== null;
   return (
@@ -48,9 +50,13 @@ export function LinkContent({ item }: { item: ItemDetail }) {
 function FetchNotice({ item }: { item: ItemDetail }) {
   const isOnline = useIsOnline();
   const { retryFetch } = useItemToggles(item);
-  const subject = item.wordCount === null ? "page" : "images";
-  if (item.extractStatus === "ok") return null;
-  if (item.extractStatus === "pending" && !isOnline) {
+  const { extractStatus, lastError } = item;
+  const subject = item.fetchedAt === null ? "page" : "images";
+  if (extractStatus === "ok") {
+    if (item.wordCount !== null || item.mediaPath !== null) return null;
+    return <Notice message="This page has no article text to read offline." />;
+  }
+  if (extractStatus === "pending" && !isOnline) {
     return (
       <Notice
         icon="cloud-offline-outline"
@@ -58,11 +64,15 @@ function FetchNotice({ item }: { item: ItemDetail }) {
       />
     );
   }
-  if (item.extractStatus === "pending" && !item.lastError) {
+  if (extractStatus === "pending" && !lastError) {
     return <Notice icon="cloud-download-outline" message={`Saving the ${subject}…`} />;
   }
+  const hasFailed = extractStatus === "failed";
+  const message = hasFailed
+    ? `Couldn't save the ${subject}. ${lastError ?? ""}`
+    : `${lastError} Tuckleaf will try again shortly.`;
   return (
-    <Notice message={`Couldn't save the ${subject}. ${item.lastError ?? ""}`} isError>
+    <Notice message={message} isError={hasFailed}>
       <ActionButton label="Retry" variant="plain" isCompact onPress={retryFetch} />
     </Notice>
   );

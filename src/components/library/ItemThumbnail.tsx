@@ -9,8 +9,14 @@ import { Icon } from "../Icon";
 import { ITEM_TYPE_DISPLAY } from "./itemPresentation";
 import { Shimmer } from "./Shimmer";
 
+type ItemThumbnailProps = {
+  item: ItemSummary;
+  style: StyleProp<ViewStyle>;
+  contentFit?: "cover" | "contain";
+};
+
 /** The stored thumbnail, or a placeholder with the type's icon. */
-export function ItemThumbnail({ item, style }: { item: ItemSummary; style: StyleProp<ViewStyle> }) {
+export function ItemThumbnail({ item, style, contentFit = "cover" }: ItemThumbnailProps) {
   const styles = useStyles();
   const { fileStore } = useDependencies();
   return (
@@ -20,6 +26,7 @@ export function ItemThumbnail({ item, style }: { item: ItemSummary; style: Style
           source={fileStore.getUri(item.thumbnailPath)}
           accessibilityLabel="Thumbnail"
           recyclingKey={item.id}
+          contentFit={contentFit}
           cachePolicy="memory"
           transition={DURATION_MS.medium}
           style={StyleSheet.absoluteFill}

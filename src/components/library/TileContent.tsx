@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { addQuotationMarks } from "../../services/format";
 import { SPACE } from "../../theme/tokens";
 import type { ItemSummary } from "../../types/items";
 import { Column } from "../Flex";
@@ -26,7 +27,7 @@ export function TileContent({ item, statusLabel }: { item: ItemSummary; statusLa
         <SourceLine item={item} hasTypeIcon={type !== "link"} />
         {type === "quote" ? (
           <Typography variant="quote" numberOfLines={7}>
-            “{item.excerpt}”
+            {addQuotationMarks(item.excerpt ?? "")}
           </Typography>
         ) : (
           <Typography variant="heading" numberOfLines={3}>

@@ -13,7 +13,7 @@ type RenameSheetProps = {
 
 export function RenameSheet({ title, currentName, onRename, onClose }: RenameSheetProps) {
   const [name, setName] = useState(currentName);
-  const form = useFormSubmit(() => onRename(name).then(onClose));
+  const form = useFormSubmit([name], () => onRename(name).then(onClose));
   return (
     <FormSheet title={title} form={form} hasUnsavedInput={name !== currentName} onClose={onClose}>
       <TextField

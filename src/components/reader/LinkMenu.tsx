@@ -1,4 +1,4 @@
-import { useSaveToast } from "../../hooks/reader/useSaveToast";
+import { useSaveToast } from "../../hooks/useSaveToast";
 import { useTextActions } from "../../hooks/reader/useTextActions";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useDependencies } from "../../hooks/useDependencies";

@@ -2,7 +2,6 @@ import { useItemActions } from "../../hooks/library/useItemActions";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDependencies } from "../../hooks/useDependencies";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { FETCH_PRIORITY } from "../../services/links/saveLink";
 import { refetchLink, retryLink } from "../../services/links/updateSavedCopy";
 import type { Item } from "../../types/items";
 import { ActionButton } from "../ActionButton";
@@ -63,9 +62,7 @@ export function MissingArticle({ item }: { item: Item }) {
           : "It opens here as soon as it's ready."
       }
     >
-      {(lastError !== null || item.fetchPriority === FETCH_PRIORITY.bulk) && (
-        <ActionButton label={lastError ? "Retry" : "Fetch now"} onPress={retryFetch} />
-      )}
+      {lastError !== null && <ActionButton label="Retry" onPress={retryFetch} />}
       <ActionButton label="Open in browser" variant="tonal" onPress={openBrowser} />
     </StatusMessage>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 
-import { useSaveToast } from "../../hooks/reader/useSaveToast";
+import { useSaveToast } from "../../hooks/useSaveToast";
 import { useTextActions } from "../../hooks/reader/useTextActions";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDependencies } from "../../hooks/useDependencies";

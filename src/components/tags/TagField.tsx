@@ -46,6 +46,7 @@ export function TagField({ input, onChange, error }: TagFieldProps) {
       error={nameError ?? error}
       onChangeText={changeText}
       onSubmitEditing={() => confirmText(text)}
+      submitBehavior="submit"
       autoCapitalize="none"
       autoCorrect={false}
       trailing={

@@ -43,7 +43,7 @@ export function TagRow({ tag, allTags }: { tag: TagWithCount; allTags: Tag[] }) 
       <ListRow
         title={tag.name}
         icon="pricetag-outline"
-        value={countLabel}
+        subtitle={countLabel}
         onPress={() => navigation.navigate("TagItems", { tagId: tag.id })}
         trailing={
           <MenuButton

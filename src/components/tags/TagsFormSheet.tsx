@@ -14,7 +14,7 @@ type TagsFormSheetProps = {
 
 export function TagsFormSheet({ title, initialNames = [], onSubmit, onClose }: TagsFormSheetProps) {
   const [input, setInput] = useState({ names: initialNames, text: "" });
-  const form = useFormSubmit(async () => {
+  const form = useFormSubmit([input], async () => {
     await onSubmit(parseTagInput(input));
     onClose();
   });

@@ -24,7 +24,7 @@ export function WatcherFormSheet({ watcher, onClose }: { watcher?: Watcher; onCl
   const [initialInput] = useState<WatcherInput>(watcher ?? NEW_WATCHER);
   const [input, setInput] = useState(initialInput);
   const changeInput = (changes: Partial<WatcherInput>) => setInput({ ...input, ...changes });
-  const form = useFormSubmit(async () => {
+  const form = useFormSubmit([input], async () => {
     if (watcher) await editWatcher(dependencies, watcher.id, input);
     else await addWatcher(dependencies, input);
     onClose();

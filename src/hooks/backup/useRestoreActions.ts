@@ -5,6 +5,7 @@ import { formatBackupTime } from "../../services/backup/describeBackup";
 import { useAppDispatch } from "../../store/createStore";
 import { updateSettings } from "../../store/settingsSlice";
 import type { BackupRecord } from "../../types/backup";
+import { useAppNavigation } from "../useAppNavigation";
 import { useAsyncAction } from "../useAsyncAction";
 import { useConfirmation } from "../useConfirmation";
 import { useDependencies } from "../useDependencies";
@@ -15,6 +16,7 @@ import { useFilePicker } from "./useFilePicker";
 export function useRestoreActions() {
   const dependencies = useDependencies();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const askConfirmation = useConfirmation();
   const startTask = useBackupTask();
 
@@ -31,6 +33,15 @@ export function useRestoreActions() {
       async runTask(onProgress) {
         const { itemCount, settings } = await restoreLibrary(dependencies, source, onProgress);
         dispatch(updateSettings(settings));
+        // Screens in other tabs may show a collection or a feed that no longer exists.
+        navigation.reset({
+          index: 2,
+          routes: [
+            { name: "Home", params: { screen: "More" } },
+            { name: "Settings" },
+            { name: "Restore" },
+          ],
+        });
         return {
           title: "Library restored",
           message: `It has ${formatCount(itemCount, "item")}. Your previous library is listed as “Before restore”.`,

@@ -9,7 +9,7 @@ import { useFindSavedItemQuery } from "../../store/readerApi";
 import { AppError } from "../../types/errors";
 import type { Item } from "../../types/items";
 import type { StackParamList } from "../../types/navigation";
-import { useSaveToast } from "../reader/useSaveToast";
+import { useSaveToast } from "../useSaveToast";
 import { useAsyncAction } from "../useAsyncAction";
 import { useConfirmation } from "../useConfirmation";
 import { useDependencies } from "../useDependencies";

@@ -35,7 +35,8 @@ export function useCaptureForm({ collectionId, images }: CaptureRequest, onClose
     setInputs((current) => ({ ...current, [type]: { ...current[type], ...changes } }));
   }
 
-  const { submitForm, isSubmitting, errors, clearErrors } = useFormSubmit(
+  const { submitForm, isSubmitting, errors } = useFormSubmit(
+    [activeType, inputs, organization.tagInput],
     async (type: ItemType, input: CaptureInput, isRecording: boolean) => {
       const result = await saveCapture(
         dependencies,
@@ -50,7 +51,7 @@ export function useCaptureForm({ collectionId, images }: CaptureRequest, onClose
         setActiveType(unsavedType);
       } else {
         onClose();
-        if (!collectionId) navigation.navigate("Home", { screen: "Library" });
+        if (!collectionId) navigation.navigate("Home", { screen: "Library" }, { pop: true });
       }
       showResult(result);
     },
@@ -79,14 +80,8 @@ export function useCaptureForm({ collectionId, images }: CaptureRequest, onClose
       void recorder.stopRecording();
       onClose();
     },
-    selectType(type: ItemType) {
-      clearErrors();
-      setActiveType(type);
-    },
-    changeInput(changes: Partial<CaptureInput>) {
-      clearErrors();
-      changeInput(activeType, changes);
-    },
+    selectType: setActiveType,
+    changeInput: (changes: Partial<CaptureInput>) => changeInput(activeType, changes),
     submitForm: () =>
       activeType === "audio" && isRecording
         ? recorder.stopAndSave()

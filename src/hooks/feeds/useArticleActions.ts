@@ -1,7 +1,7 @@
 import { setArticleRead } from "../../services/feeds/readState";
 import { saveFeedArticle } from "../../services/feeds/saveFeedArticle";
 import type { FeedArticleSummary } from "../../types/feeds";
-import { useSaveToast } from "../reader/useSaveToast";
+import { useSaveToast } from "../useSaveToast";
 import { useAppNavigation } from "../useAppNavigation";
 import { useAsyncAction } from "../useAsyncAction";
 import { useDependencies } from "../useDependencies";

@@ -18,8 +18,8 @@ export function useEditForm(item: ItemDetail) {
   const [isSaved, setIsSaved] = useState(false);
   const hasUnsavedInput = !isSaved && (organization.isChanged || Object.keys(edits).length > 0);
   const requestLeave = useDiscardGuard(hasUnsavedInput, navigation.dispatch);
-  const form = useFormSubmit(async () => {
-    await editItem(dependencies, item.id, { ...edits, ...organization.parseOrganization() });
+  const form = useFormSubmit([edits, organization.tagInput], async () => {
+    await editItem(dependencies, item.id, { ...edits, ...organization.parseChanges() });
     setIsSaved(true);
   });
 

@@ -6,8 +6,8 @@ import { collapseWhitespace } from "../text";
 const MAX_SHARED_TITLE_LENGTH = 120;
 
 /**
- * Text that contains a URL becomes a link, and other text a note. A short remainder is the link's
- * provisional title; a longer one, or further URLs, are kept in its notes.
+ * Text that contains a URL becomes a link, and other text a note. The words around the URL may be
+ * the user's own, so they are kept in the link's notes. Short ones are also its provisional title.
  */
 export function interpretSharedText(text: string, sharedTitle: string): CaptureContent {
   const [url, ...otherUrls] = removeDuplicates(findUrls(text));
@@ -18,5 +18,6 @@ export function interpretSharedText(text: string, sharedTitle: string): CaptureC
   if (otherUrls.length > 0 || remainder.length > MAX_SHARED_TITLE_LENGTH) {
     return { kind: "link", url, title: sharedTitle, notes: text };
   }
-  return { kind: "link", url, title: remainder || sharedTitle };
+  const notes = remainder === sharedTitle ? "" : remainder;
+  return { kind: "link", url, title: remainder || sharedTitle, notes };
 }

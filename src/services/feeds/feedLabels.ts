@@ -46,7 +46,7 @@ export function describeLastRefresh(feeds: Feed[], now: number): string {
 }
 
 export function describeProgress({ completedCount, totalCount }: FeedProgress): string {
-  return totalCount > 1 ? `Refreshed ${completedCount} of ${totalCount} feeds…` : "Refreshing…";
+  return totalCount > 1 ? `Checked ${completedCount} of ${totalCount} feeds…` : "Refreshing…";
 }
 
 export function describeRefresh({ newArticleCount, failedFeedCount }: RefreshReport): string {
@@ -61,7 +61,7 @@ export function describeOpmlImport(report: OpmlImportReport): string {
   const { addedCount, skippedCount, invalidCount } = report;
   if (addedCount + skippedCount + invalidCount === 0) return "This file lists no feeds.";
   const sentences = [
-    skippedCount > 0 && `Skipped ${formatCount(skippedCount, "feed")} that you already follow.`,
+    skippedCount > 0 && `Skipped ${formatCount(skippedCount, "duplicate feed")}.`,
     invalidCount > 0 && `${formatCount(invalidCount, "entry", "entries")} had no valid address.`,
   ];
   return sentences.filter(Boolean).join(" ") || "Nothing was skipped.";

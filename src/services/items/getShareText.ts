@@ -1,4 +1,5 @@
 import type { Item } from "../../types/items";
+import { addQuotationMarks } from "../format";
 
 /** Returns the text that Share and Copy send, or null for an item that is shared as a file. */
 export function getShareText({
@@ -15,7 +16,9 @@ export function getShareText({
     case "note":
       return [hasCustomTitle && title, body].filter(Boolean).join("\n\n");
     case "quote":
-      return [`“${body}”`, quoteSource && `— ${quoteSource}`, url].filter(Boolean).join("\n");
+      return [addQuotationMarks(body ?? ""), quoteSource && `— ${quoteSource}`, url]
+        .filter(Boolean)
+        .join("\n");
     default:
       return null;
   }

@@ -54,9 +54,18 @@ function createTermQueries(
 ): Record<"heading" | "content", MatchQuery> {
   // Tokens hold only letters, digits and marks, so a quoted phrase is never FTS5 syntax.
   const phrase = `"${term.join(" ")}"`;
-  const isContentPrefix = isLast && (term.at(-1)?.length ?? 0) >= MIN_CONTENT_PREFIX_LENGTH;
+  const isContentPrefix = isLast && isLongEnoughForPrefix(term);
   return {
     heading: { table: "titleSearch", expression: `${phrase}*` },
     content: { table: "contentSearch", expression: isContentPrefix ? `${phrase}*` : phrase },
   };
+}
+
+/** False when the last word of `text` matches only whole words outside titles, tags and domains. */
+export function matchesWordBeginnings(text: string): boolean {
+  return isLongEnoughForPrefix(parseSearchTerms(text).flat());
+}
+
+function isLongEnoughForPrefix(term: SearchTerm): boolean {
+  return (term.at(-1)?.length ?? 0) >= MIN_CONTENT_PREFIX_LENGTH;
 }

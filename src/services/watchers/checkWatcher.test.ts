@@ -113,6 +113,10 @@ it("is not checked again before its interval has passed", async () => {
   expect(dependencies.httpFetcher.requests).toHaveLength(1);
 });
 
+it("cannot be added a second time with the same address and filter", async () => {
+  await expect(addWatcher(dependencies, watcher)).rejects.toMatchObject({ code: "watcher_exists" });
+});
+
 describe("failures", () => {
   it.each([
     [4, "active"],

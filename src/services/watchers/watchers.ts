@@ -9,6 +9,7 @@ import type { SqlExecutor } from "../../types/adapters/database";
 import type { Dependencies } from "../../types/dependencies";
 import { AppError } from "../../types/errors";
 import type { Watcher, WatcherInput } from "../../types/watchers";
+import { normalizeUrl } from "../links/normalizeUrl";
 import { parseTypedUrl } from "../links/webUrls";
 
 export const ACTIVE_STATE = { status: "active", consecutiveFailures: 0, lastError: null } as const;
@@ -35,7 +36,7 @@ export async function addWatcher(
     id: createId(),
     createdAt: getNow(),
   };
-  await upsertWatcher(database, watcher);
+  await database.runTransaction((transaction) => writeUniqueWatcher(transaction, watcher));
   notifyChange({ table: "watchers" });
   return watcher;
 }
@@ -51,7 +52,7 @@ export async function editWatcher(
     const stored = await requireWatcher(transaction, watcherId);
     const needsBaseline = fields.url !== stored.url || fields.filter !== stored.filter;
     const watcher = { ...stored, ...fields, ...(needsBaseline && UNCHECKED_STATE) };
-    await upsertWatcher(transaction, watcher);
+    await writeUniqueWatcher(transaction, watcher);
     if (needsBaseline) await updateKnownLinks(transaction, watcherId, null);
     return watcher;
   });
@@ -70,6 +71,18 @@ export async function resumeWatcher({ database, notifyChange }: Dependencies, wa
 export async function deleteWatcher({ database, notifyChange }: Dependencies, watcherId: string) {
   await deleteWatcherRow(database, watcherId);
   notifyChange({ table: "watchers" });
+}
+
+async function writeUniqueWatcher(transaction: SqlExecutor, watcher: Watcher) {
+  const conflict = (await selectWatchers(transaction)).find(
+    ({ id, url, filter }) =>
+      id !== watcher.id &&
+      filter === watcher.filter &&
+      normalizeUrl(url) === normalizeUrl(watcher.url),
+  );
+  if (conflict)
+    throw new AppError("watcher_exists", `url ${watcher.url} belongs to watcher ${conflict.id}`);
+  await upsertWatcher(transaction, watcher);
 }
 
 function parseWatcherInput({

@@ -1,7 +1,7 @@
-import type { SaveResult } from "../../types/items";
-import { useAppNavigation } from "../useAppNavigation";
-import { useDependencies } from "../useDependencies";
-import { useToast } from "../useToast";
+import type { SaveResult } from "../types/items";
+import { useAppNavigation } from "./useAppNavigation";
+import { useDependencies } from "./useDependencies";
+import { useToast } from "./useToast";
 
 /** Returns a function that confirms a save without leaving the page, and offers to open the item. */
 export function useSaveToast() {
