@@ -2,6 +2,8 @@ import type { SqlExecutor } from "../types/adapters/database";
 import { TAG_NAMES_JSON } from "./itemTags";
 import { encodeRows, insertRows, JSON_LIST } from "./parameters";
 
+const DEFAULT_AUTOMERGE = 4;
+
 const SEARCH_TABLE_COLUMNS = {
   titleSearch: ["title", "tags", "domain"],
   contentSearch: ["title", "url", "excerpt", "quoteSource", "notes", "body", "articleText"],
@@ -49,4 +51,19 @@ export async function updateSearchTags(executor: SqlExecutor, documents: TagDocu
      FROM json_each(?) AS document WHERE titleSearch.rowid = document.value ->> 0`,
     [encodeRows(documents, ["rowId", "tags"])],
   );
+}
+
+/**
+ * Runs `callback` without merging index segments. After a large deletion, FTS5 would otherwise
+ * rewrite the index before the commit; later writes do that work a little at a time.
+ */
+export async function runWithoutMerging(
+  transaction: SqlExecutor,
+  callback: () => Promise<unknown>,
+) {
+  const sql =
+    "INSERT INTO contentSearch (contentSearch, rank) VALUES ('automerge', CAST(? AS INTEGER))";
+  await transaction.runStatement(sql, [0]);
+  await callback();
+  await transaction.runStatement(sql, [DEFAULT_AUTOMERGE]);
 }

@@ -5,6 +5,7 @@ import {
   selectItemCollectionIds,
   updateItemRows,
 } from "../../database/items";
+import { runWithoutMerging } from "../../database/searchIndex";
 import type { Dependencies } from "../../types/dependencies";
 import type { Item } from "../../types/items";
 import { groupByKey, splitIntoBatches } from "../arrays";
@@ -85,7 +86,9 @@ export function setRead(dependencies: Dependencies, itemIds: string[], isRead: b
 }
 
 export async function deleteItems(dependencies: Dependencies, itemIds: string[]): Promise<void> {
-  await deleteItemRows(dependencies.database, itemIds);
+  await dependencies.database.runTransaction((transaction) =>
+    runWithoutMerging(transaction, () => deleteItemRows(transaction, itemIds)),
+  );
   notifyLibraryChange(dependencies, itemIds);
   // File deletion blocks the JavaScript thread on a phone.
   for (const batch of splitIntoBatches(itemIds, DELETE_BATCH_SIZE)) {
