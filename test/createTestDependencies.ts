@@ -56,7 +56,7 @@ export function createTestDependencies(options: TestOptions = {}) {
       createExternalFile("recording.m4a", "AAC", "audio/mp4"),
     ),
     webViews: createFakeWebViews(),
-    createId: (): string => randomUUID(),
+    createUuid: (): string => randomUUID(),
     getNow: () => now,
     advanceTime(durationMs: number) {
       now += durationMs;

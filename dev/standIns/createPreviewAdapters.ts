@@ -31,7 +31,7 @@ export async function createPreviewAdapters() {
     shareReceiver: createFakeShareReceiver(),
     audioDevice: browserAudioDevice,
     webViews: createPreviewWebViews({ httpFetcher, fileStore }),
-    createId: () => crypto.randomUUID(),
+    createUuid: () => crypto.randomUUID(),
     getNow: () => Date.now(),
   } satisfies Adapters;
 }

@@ -1,7 +1,7 @@
 import { Component, type PropsWithChildren } from "react";
 
 import type { Logger } from "../types/adapters/system";
-import { ActionButton } from "./ActionButton";
+import { LabeledButton } from "./LabeledButton";
 import { ScreenLayout } from "./ScreenLayout";
 import { StatusMessage } from "./StatusMessage";
 
@@ -28,7 +28,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
           title="Something went wrong"
           message="Everything you saved is still in your library."
         >
-          <ActionButton
+          <LabeledButton
             label="Back to Library"
             onPress={() => this.setState({ hasError: false })}
           />

@@ -6,7 +6,7 @@ import { type PropsWithChildren, useEffect } from "react";
 import { useOpenDatabaseQuery } from "../store/baseApi";
 import { useAppSelector } from "../store/createStore";
 import { FONT_ASSETS } from "../theme/fontAssets";
-import { ActionButton } from "./ActionButton";
+import { LabeledButton } from "./LabeledButton";
 import { ScreenLayout } from "./ScreenLayout";
 import { StatusMessage } from "./StatusMessage";
 
@@ -34,7 +34,7 @@ export function StartupGate({ children }: PropsWithChildren) {
         title="Couldn't open your library"
         message={`${error.message} Nothing was changed or deleted.`}
       >
-        <ActionButton label="Retry" onPress={refetch} />
+        <LabeledButton label="Retry" onPress={refetch} />
       </StatusMessage>
     </ScreenLayout>
   );

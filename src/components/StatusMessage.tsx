@@ -3,7 +3,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 
 import { LIST_END_PADDING, RADIUS, SPACE } from "../theme/tokens";
 import { createStyleHook, useTheme } from "../theme/useTheme";
-import { ActionButton } from "./ActionButton";
+import { LabeledButton } from "./LabeledButton";
 import { Icon, type IconName } from "./Icon";
 import { Typography } from "./Typography";
 
@@ -49,7 +49,7 @@ export function QueryFallback({ query }: { query: { isError: boolean; refetch: (
       title="Couldn't load this"
       message="Nothing in your library was changed."
     >
-      <ActionButton label="Retry" onPress={query.refetch} />
+      <LabeledButton label="Retry" onPress={query.refetch} />
     </StatusMessage>
   );
 }

@@ -4,7 +4,7 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useDependencies } from "../hooks/useDependencies";
 import { useToast } from "../hooks/useToast";
 import { findUrls } from "../services/links/findUrls";
-import { ActionButton } from "./ActionButton";
+import { LabeledButton } from "./LabeledButton";
 import { TextField, URL_INPUT_PROPS } from "./TextField";
 
 type UrlFieldProps = ComponentProps<typeof TextField> & { onChangeText: (text: string) => void };
@@ -20,7 +20,7 @@ export function UrlField(props: UrlFieldProps) {
   });
   return (
     <TextField
-      trailing={<ActionButton label="Paste" variant="plain" isCompact onPress={pasteAddress} />}
+      trailing={<LabeledButton label="Paste" variant="plain" isCompact onPress={pasteAddress} />}
       {...URL_INPUT_PROPS}
       {...props}
     />

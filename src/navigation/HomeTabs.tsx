@@ -12,7 +12,7 @@ import { MoreScreen } from "../screens/MoreScreen";
 import type {
   CollectionsParamList,
   FeedsParamList,
-  ScreenProps,
+  RouteProps,
   TabParamList,
 } from "../types/navigation";
 import { STACK_OPTIONS } from "./stackOptions";
@@ -22,7 +22,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 const CollectionsStack = createNativeStackNavigator<CollectionsParamList>();
 const FeedsStack = createNativeStackNavigator<FeedsParamList>();
 
-export function HomeTabs({ navigation }: ScreenProps<"Home">) {
+export function HomeTabs({ navigation }: RouteProps<"Home">) {
   const { notifier } = useDependencies();
   // The only notification that the app sends is about a paused watcher.
   useEffect(

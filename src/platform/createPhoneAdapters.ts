@@ -44,7 +44,7 @@ export function createPhoneAdapters(
     backgroundScheduler: phoneBackgroundScheduler,
     settingsStorage: Storage,
     logger: consoleLogger,
-    createId: () => randomUUID(),
+    createUuid: () => randomUUID(),
     getNow: () => Date.now(),
   };
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { ActionButton } from "../components/ActionButton";
+import { LabeledButton } from "../components/LabeledButton";
 import { FeedCandidateCard } from "../components/feeds/FeedCandidateCard";
 import { GroupField } from "../components/feeds/GroupField";
 import { Column } from "../components/Flex";
@@ -11,9 +11,9 @@ import { Typography } from "../components/Typography";
 import { UrlField } from "../components/UrlField";
 import { useFeedDiscovery } from "../hooks/feeds/useFeedDiscovery";
 import { formatCount } from "../services/format";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function AddFeedScreen({ route }: ScreenProps<"AddFeed">) {
+export function AddFeedScreen({ route }: RouteProps<"AddFeed">) {
   const initialAddress = route.params?.url;
   const [address, setAddress] = useState(initialAddress ?? "");
   const [groupName, setGroupName] = useState("");
@@ -69,7 +69,7 @@ export function AddFeedScreen({ route }: ScreenProps<"AddFeed">) {
           </>
         ) : (
           <Column gap="md">
-            <ActionButton label="Find feeds" isBusy={isSearching} onPress={findFeeds} />
+            <LabeledButton label="Find feeds" isBusy={isSearching} onPress={findFeeds} />
             <Typography variant="caption" color="textMuted">
               Most blogs, news sites, podcasts and video channels have a feed. Tuckleaf asks only
               the site itself.

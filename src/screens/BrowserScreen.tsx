@@ -20,9 +20,9 @@ import { useDependencies } from "../hooks/useDependencies";
 import { useHardwareBack } from "../hooks/useHardwareBack";
 import { DURATION_MS } from "../theme/tokens";
 import { createStyleHook } from "../theme/useTheme";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function BrowserScreen({ navigation, route }: ScreenProps<"Browser">) {
+export function BrowserScreen({ navigation, route }: RouteProps<"Browser">) {
   const styles = useStyles();
   const { BrowserView } = useDependencies().webViews;
   const isFocused = useIsFocused();

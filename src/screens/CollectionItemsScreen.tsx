@@ -1,4 +1,4 @@
-import { ActionButton } from "../components/ActionButton";
+import { LabeledButton } from "../components/LabeledButton";
 import { LibraryView } from "../components/library/LibraryView";
 import { ViewControls } from "../components/library/ViewControls";
 import { StatusMessage } from "../components/StatusMessage";
@@ -7,9 +7,9 @@ import { useCollection } from "../hooks/library/useCollection";
 import { formatCount } from "../services/format";
 import { useAppDispatch } from "../store/createStore";
 import { openCapture } from "../store/sessionSlice";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function CollectionItemsScreen({ route }: ScreenProps<"CollectionItems">) {
+export function CollectionItemsScreen({ route }: RouteProps<"CollectionItems">) {
   const { collectionId } = route.params;
   const dispatch = useAppDispatch();
   const collection = useCollection(collectionId);
@@ -31,7 +31,7 @@ export function CollectionItemsScreen({ route }: ScreenProps<"CollectionItems">)
           title="This collection is empty"
           message="Capture something new, or press and hold items in your library to move them here."
         >
-          <ActionButton
+          <LabeledButton
             label="Capture"
             icon="add"
             onPress={() => dispatch(openCapture({ collectionId }))}

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 
-import { ActionButton } from "../components/ActionButton";
+import { LabeledButton } from "../components/LabeledButton";
 import { CollectionFormSheet } from "../components/collections/CollectionFormSheet";
 import { CollectionRow } from "../components/collections/CollectionRow";
 import { SuggestionStrip } from "../components/collections/SuggestionStrip";
@@ -27,7 +27,7 @@ export function CollectionsScreen() {
           title="No collections yet"
           message="Gather items around a trip, a project or anything else."
         >
-          <ActionButton label="Create a collection" onPress={() => setIsCreating(true)} />
+          <LabeledButton label="Create a collection" onPress={() => setIsCreating(true)} />
         </StatusMessage>
       );
     }

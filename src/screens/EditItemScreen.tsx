@@ -1,4 +1,4 @@
-import { ActionButton } from "../components/ActionButton";
+import { LabeledButton } from "../components/LabeledButton";
 import {
   AddressField,
   NoteFields,
@@ -13,9 +13,9 @@ import { TitleBar } from "../components/TitleBar";
 import { useEditForm } from "../hooks/library/useEditForm";
 import { isUrlEditable } from "../services/items/editItem";
 import type { ItemDetail } from "../types/items";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function EditItemScreen({ route }: ScreenProps<"EditItem">) {
+export function EditItemScreen({ route }: RouteProps<"EditItem">) {
   return (
     <ItemLoader itemId={route.params.itemId} renderItem={(item) => <EditForm item={item} />} />
   );
@@ -34,7 +34,7 @@ function EditForm({ item }: { item: ItemDetail }) {
   return (
     <>
       <TitleBar title={`Edit ${item.type}`} hasBackButton>
-        <ActionButton label="Save" variant="plain" isBusy={isSubmitting} onPress={submitForm} />
+        <LabeledButton label="Save" variant="plain" isBusy={isSubmitting} onPress={submitForm} />
       </TitleBar>
       <ScrollBody>
         <Column gap="lg">

@@ -17,9 +17,9 @@ import { useFeedRefresh } from "../hooks/feeds/useFeedRefresh";
 import { useMarkAllRead } from "../hooks/feeds/useMarkAllRead";
 import { useScopeSummary } from "../hooks/feeds/useScopeSummary";
 import { SPACE } from "../theme/tokens";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function FeedArticlesScreen({ route, navigation }: ScreenProps<"FeedArticles">) {
+export function FeedArticlesScreen({ route, navigation }: RouteProps<"FeedArticles">) {
   const { initialFilter = "unread", ...scope } = route.params;
   const summary = useScopeSummary(scope);
   const { listKey, query, newCount, latestRowId, loadList } = useArticleList(scope, initialFilter);

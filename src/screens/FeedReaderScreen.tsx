@@ -1,7 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useEffect } from "react";
 
-import { ActionButton } from "../components/ActionButton";
+import { LabeledButton } from "../components/LabeledButton";
 import { FeedReaderActions } from "../components/feeds/FeedReaderActions";
 import { FeedReaderFooter } from "../components/feeds/FeedReaderFooter";
 import { ArticleReader } from "../components/reader/ArticleReader";
@@ -10,9 +10,9 @@ import { useDependencies } from "../hooks/useDependencies";
 import { useErrorReporter } from "../hooks/useErrorReporter";
 import { setArticleRead } from "../services/feeds/readState";
 import { useGetFeedArticleQuery, useGetFeedReaderArticleQuery } from "../store/feeds/feedsApi";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function FeedReaderScreen({ route, navigation }: ScreenProps<"FeedReader">) {
+export function FeedReaderScreen({ route, navigation }: RouteProps<"FeedReader">) {
   const { articleId, listKey } = route.params;
   const dependencies = useDependencies();
   const reportError = useErrorReporter();
@@ -35,7 +35,7 @@ export function FeedReaderScreen({ route, navigation }: ScreenProps<"FeedReader"
       title="Couldn't open this article"
       message={failedQuery.error?.message}
     >
-      <ActionButton label="Retry" onPress={failedQuery.refetch} />
+      <LabeledButton label="Retry" onPress={failedQuery.refetch} />
     </StatusMessage>
   ) : (
     <QueryFallback query={contentQuery} />

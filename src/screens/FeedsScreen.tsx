@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { ActionButton } from "../components/ActionButton";
+import { LabeledButton } from "../components/LabeledButton";
 import { FeedTitleBar } from "../components/feeds/FeedTitleBar";
 import { OpmlReportDialog } from "../components/feeds/OpmlReportDialog";
 import { SubscriptionListView } from "../components/feeds/SubscriptionListView";
@@ -16,9 +16,9 @@ import { useDependencies } from "../hooks/useDependencies";
 import { exportOpml } from "../services/feeds/exportOpml";
 import { pickAndImportOpml } from "../services/feeds/importOpml";
 import type { OpmlImportReport } from "../types/feeds";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function FeedsScreen({ navigation }: ScreenProps<"FeedList">) {
+export function FeedsScreen({ navigation }: RouteProps<"FeedList">) {
   const dependencies = useDependencies();
   const query = useSubscriptions();
   const feeds = useScopeSummary({})?.feeds ?? [];
@@ -57,8 +57,8 @@ export function FeedsScreen({ navigation }: ScreenProps<"FeedList">) {
           title="No feeds yet"
           message="Follow a site to get its new articles here, or bring your feeds from another reader."
         >
-          <ActionButton label="Follow a site" onPress={openAddFeed} />
-          <ActionButton
+          <LabeledButton label="Follow a site" onPress={openAddFeed} />
+          <LabeledButton
             label="Import an OPML file"
             variant="tonal"
             isBusy={isImporting}

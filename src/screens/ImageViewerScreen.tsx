@@ -8,9 +8,9 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useDependencies } from "../hooks/useDependencies";
 import { getFileMimeType } from "../services/files/mediaTypes";
 import { ThemeScope } from "../theme/useTheme";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function ImageViewerScreen({ route, navigation }: ScreenProps<"ImageViewer">) {
+export function ImageViewerScreen({ route, navigation }: RouteProps<"ImageViewer">) {
   const { path, label } = route.params;
   const { fileStore, externalApps } = useDependencies();
   const uri = fileStore.getUri(path);

@@ -11,9 +11,9 @@ import { useItemActions } from "../hooks/library/useItemActions";
 import { useItemToggles } from "../hooks/library/useItemToggles";
 import { useAppNavigation } from "../hooks/useAppNavigation";
 import type { ItemDetail } from "../types/items";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function ItemDetailScreen({ route }: ScreenProps<"ItemDetail">) {
+export function ItemDetailScreen({ route }: RouteProps<"ItemDetail">) {
   return (
     <ItemLoader itemId={route.params.itemId} renderItem={(item) => <LoadedDetail item={item} />} />
   );

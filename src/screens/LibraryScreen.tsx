@@ -1,4 +1,4 @@
-import { ActionButton } from "../components/ActionButton";
+import { LabeledButton } from "../components/LabeledButton";
 import { ImportButton } from "../components/backup/ImportButton";
 import { LibraryView } from "../components/library/LibraryView";
 import { ViewControls } from "../components/library/ViewControls";
@@ -26,7 +26,7 @@ export function LibraryScreen() {
           title="Your library is empty"
           message="Tuck away a link, a note or a photo. It stays on this phone, ready without a connection."
         >
-          <ActionButton label="Capture" icon="add" onPress={() => dispatch(openCapture({}))} />
+          <LabeledButton label="Capture" icon="add" onPress={() => dispatch(openCapture({}))} />
           <ImportButton />
         </StatusMessage>
       }

@@ -8,9 +8,9 @@ import { useErrorReporter } from "../hooks/useErrorReporter";
 import { getResumePosition, saveReadPosition } from "../services/reader/savedArticles";
 import { useGetItemQuery } from "../store/libraryApi";
 import { useGetArticleHtmlQuery } from "../store/readerApi";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function ReaderScreen({ route }: ScreenProps<"Reader">) {
+export function ReaderScreen({ route }: RouteProps<"Reader">) {
   const { itemId } = route.params;
   const dependencies = useDependencies();
   const reportError = useErrorReporter();

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useDebounce } from "use-debounce";
 
-import { ActionButton } from "../components/ActionButton";
+import { LabeledButton } from "../components/LabeledButton";
 import { GroupedList } from "../components/GroupedList";
 import { isFilterActive } from "../components/library/FilterChips";
 import { ScreenLayout } from "../components/ScreenLayout";
@@ -13,12 +13,12 @@ import { SearchResultRow } from "../components/search/SearchResultRow";
 import { QueryFallback, StatusMessage } from "../components/StatusMessage";
 import { matchesWordBeginnings } from "../services/search/searchTerms";
 import { useSearchItemsInfiniteQuery } from "../store/libraryApi";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 import type { SearchFilter } from "../types/search";
 
 const SEARCH_DEBOUNCE_MS = 150;
 
-export function SearchScreen({ navigation }: ScreenProps<"Search">) {
+export function SearchScreen({ navigation }: RouteProps<"Search">) {
   const [typedText, setTypedText] = useState("");
   const [filter, setFilter] = useState<SearchFilter>({});
   const [text] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
@@ -50,7 +50,7 @@ export function SearchScreen({ navigation }: ScreenProps<"Search">) {
           }
         >
           {isFilterActive(filter) && (
-            <ActionButton label="Clear filters" variant="tonal" onPress={() => setFilter({})} />
+            <LabeledButton label="Clear filters" variant="tonal" onPress={() => setFilter({})} />
           )}
         </StatusMessage>
       );

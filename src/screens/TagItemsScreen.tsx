@@ -4,9 +4,9 @@ import { StatusMessage } from "../components/StatusMessage";
 import { TitleBar } from "../components/TitleBar";
 import { formatCount } from "../services/format";
 import { useListTagsQuery } from "../store/libraryApi";
-import type { ScreenProps } from "../types/navigation";
+import type { RouteProps } from "../types/navigation";
 
-export function TagItemsScreen({ route }: ScreenProps<"TagItems">) {
+export function TagItemsScreen({ route }: RouteProps<"TagItems">) {
   const { tagId } = route.params;
   const tag = useListTagsQuery().data?.find(({ id }) => id === tagId);
   return (

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { ActionButton } from "../components/ActionButton";
+import { LabeledButton } from "../components/LabeledButton";
 import { Column } from "../components/Flex";
 import { IconButton } from "../components/IconButton";
 import { Notice } from "../components/Notice";
@@ -26,7 +26,7 @@ export function WatchersScreen() {
           title="No watchers yet"
           message="A watcher checks a page for new links, and saves them to your library."
         >
-          <ActionButton label="Watch a page" onPress={() => setIsAdding(true)} />
+          <LabeledButton label="Watch a page" onPress={() => setIsAdding(true)} />
         </StatusMessage>
       );
     }

@@ -46,7 +46,7 @@ export type Adapters = {
   settingsStorage: SettingsStorage;
   logger: Logger;
   /** Returns a new UUID. */
-  createId: () => string;
+  createUuid: () => string;
   /** Returns the current time in epoch milliseconds. */
   getNow: () => number;
 };

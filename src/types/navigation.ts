@@ -38,7 +38,7 @@ export type StackParamList = {
 
 export type ScreenParamList = StackParamList & CollectionsParamList & FeedsParamList;
 
-export type ScreenProps<Name extends keyof ScreenParamList> = NativeStackScreenProps<
+export type RouteProps<Name extends keyof ScreenParamList> = NativeStackScreenProps<
   ScreenParamList,
   Name
 >;

@@ -3,7 +3,7 @@ import { updateKnownLinks } from "../../src/database/watchers";
 import { saveCapture } from "../../src/services/capture/saveCapture";
 import { createCollection } from "../../src/services/collections/collections";
 import { dismissSuggestion } from "../../src/services/collections/suggestions";
-import { updateItem } from "../../src/services/items/itemWrites";
+import { writeItemChanges } from "../../src/services/items/itemWrites";
 import { saveLink } from "../../src/services/links/saveLink";
 import { addWatcher } from "../../src/services/watchers/watchers";
 import type { CaptureOptions } from "../../src/types/items";
@@ -38,7 +38,7 @@ export async function saveArticle(
   const article = { html: `<p>${text}</p><img src="${imagePath}">`, text, wordCount: 4 };
   const changes = { title: "Night trains", notes: "For May", favorite: true, readProgress: 0.5 };
   await dependencies.database.runTransaction((transaction) =>
-    updateItem(transaction, itemId, { ...changes, extractStatus: "ok" }, article),
+    writeItemChanges(transaction, itemId, { ...changes, extractStatus: "ok" }, article),
   );
   return { itemId, imagePath };
 }
@@ -67,8 +67,8 @@ export async function createFullLibrary(
   return dependencies;
 }
 
-async function insertFeed({ database, createId, getNow }: TestDependencies, origin: string) {
-  const [feedId, articleId, now, link] = [createId(), createId(), getNow(), `${origin}/trains`];
+async function insertFeed({ database, createUuid, getNow }: TestDependencies, origin: string) {
+  const [feedId, articleId, now, link] = [createUuid(), createUuid(), getNow(), `${origin}/trains`];
   const keys = { feedId, storyKey: Number.MAX_SAFE_INTEGER, linkTitleHash: 2, contentHash: 3 };
   const entry = { title: "Night trains", link, normalizedLink: link, read: true, wordCount: 2 };
   await insertMissingRows(database, "feeds", [
@@ -81,6 +81,6 @@ async function insertFeed({ database, createId, getNow }: TestDependencies, orig
     { articleId, format: "html", baseUrl: link, source: "<p>All aboard</p>" },
   ]);
   await insertMissingRows(database, "feedPrunedEntries", [
-    { ...keys, id: createId(), guid: "006", storyKey: 6, lastSeenAt: now },
+    { ...keys, id: createUuid(), guid: "006", storyKey: 6, lastSeenAt: now },
   ]);
 }

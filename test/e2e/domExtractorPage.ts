@@ -43,7 +43,9 @@ export async function openDomExtractor(page: Page, bundleUrl: string): Promise<W
     if (type === "$$dom_ready") return dispatchEvent(page, "$$props", INITIAL_PROPS);
     const { uid, actionId, args } = data;
     const result =
-      actionId === "takeRequest" ? await session.takeRequest() : await session.sendResponse(args[0]);
+      actionId === "takeRequest"
+        ? await session.takeRequest()
+        : await session.sendResponse(args[0]);
     await dispatchEvent(page, "$$native_action_result", { uid, actionId, result });
   });
   const injectedJson = JSON.stringify({ EXPO_DOM_HOST_OS: "ios", initialProps: INITIAL_PROPS });

@@ -9,7 +9,7 @@ import { useDependencies } from "../../hooks/useDependencies";
 import { describeError } from "../../services/describeError";
 import type { Progress } from "../../types/backup";
 import { AppError } from "../../types/errors";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Dialog } from "../overlays/Dialog";
 import { ProgressDialog } from "./ProgressDialog";
 
@@ -48,7 +48,7 @@ export function BackupTaskProvider({ children }: PropsWithChildren) {
       {runningTitle !== null && <ProgressDialog title={runningTitle} progress={progress} />}
       {report && (
         <Dialog {...report} onClose={() => setReport(null)}>
-          <ActionButton label="OK" onPress={() => setReport(null)} />
+          <LabeledButton label="OK" onPress={() => setReport(null)} />
         </Dialog>
       )}
     </BackupTaskContext>

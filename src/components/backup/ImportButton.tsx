@@ -1,9 +1,9 @@
 import { useImport } from "../../hooks/backup/useImport";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 
 export function ImportButton() {
   const startImport = useImport();
   return (
-    <ActionButton label="Import" variant="tonal" icon="download-outline" onPress={startImport} />
+    <LabeledButton label="Import" variant="tonal" icon="download-outline" onPress={startImport} />
   );
 }

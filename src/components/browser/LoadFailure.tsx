@@ -4,7 +4,7 @@ import { useTextActions } from "../../hooks/reader/useTextActions";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { describeLoadFailure } from "../../services/browser/describeAddress";
 import type { Item } from "../../types/items";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { StatusMessage } from "../StatusMessage";
 
 const OFFLINE_STATUS = {
@@ -34,14 +34,18 @@ export function LoadFailure({
   } as const;
   return (
     <StatusMessage {...(isOffline ? OFFLINE_STATUS : errorStatus)}>
-      {openSavedCopy && <ActionButton label="Read saved copy" onPress={openSavedCopy} />}
-      <ActionButton
+      {openSavedCopy && <LabeledButton label="Read saved copy" onPress={openSavedCopy} />}
+      <LabeledButton
         label="Retry"
         variant={openSavedCopy ? "tonal" : "filled"}
         onPress={reloadPage}
       />
       {!isOffline && (
-        <ActionButton label="Open externally" variant="plain" onPress={() => openExternally(url)} />
+        <LabeledButton
+          label="Open externally"
+          variant="plain"
+          onPress={() => openExternally(url)}
+        />
       )}
     </StatusMessage>
   );

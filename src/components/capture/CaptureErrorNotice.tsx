@@ -2,7 +2,7 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDependencies } from "../../hooks/useDependencies";
 import { describeError } from "../../services/describeError";
 import { hasErrorCode } from "../../types/errors";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Notice } from "../Notice";
 
 /** Explains a failed pick or recording. A denied permission gets a Settings button. */
@@ -14,7 +14,7 @@ export function CaptureErrorNotice({ error }: { error: unknown }) {
   return (
     <Notice message={describeError(error)} isError={!isDenied}>
       {isDenied && (
-        <ActionButton label="Settings" variant="plain" isCompact onPress={openSettings} />
+        <LabeledButton label="Settings" variant="plain" isCompact onPress={openSettings} />
       )}
     </Notice>
   );

@@ -8,7 +8,7 @@ import type { CaptureInput } from "../../services/capture/captureInput";
 import { assertFileSize } from "../../services/files/fileOperations";
 import { MAX_FILE_BYTES } from "../../services/limits";
 import type { ExternalFile } from "../../types/adapters/files";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Row } from "../Flex";
 import type { IconName } from "../Icon";
 import { Notice } from "../Notice";
@@ -75,7 +75,7 @@ export function FileFields({
       ) : (
         <Row gap="sm" isWrapping>
           {sources[type].map((source) => (
-            <ActionButton key={source.label} {...source} variant="tonal" style={styles.source} />
+            <LabeledButton key={source.label} {...source} variant="tonal" style={styles.source} />
           ))}
         </Row>
       )}

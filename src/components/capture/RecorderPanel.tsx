@@ -4,7 +4,7 @@ import type { Recorder, RecorderStatus } from "../../hooks/capture/useRecorder";
 import { formatDuration } from "../../services/format";
 import { RADIUS } from "../../theme/tokens";
 import { createStyleHook } from "../../theme/useTheme";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Row } from "../Flex";
 import { Surface } from "../Surface";
 import { Typography } from "../Typography";
@@ -40,7 +40,7 @@ export function RecorderPanel({
         ))}
       </Row>
       <Row gap="sm" isWrapping>
-        <ActionButton
+        <LabeledButton
           label={isPaused ? "Resume" : "Pause"}
           icon={isPaused ? "mic-outline" : "pause"}
           variant="tonal"
@@ -48,7 +48,7 @@ export function RecorderPanel({
           onPress={recorder.togglePause}
           style={styles.button}
         />
-        <ActionButton
+        <LabeledButton
           label="Stop"
           icon="stop"
           variant="danger"

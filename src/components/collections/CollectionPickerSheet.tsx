@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useListCollectionsQuery } from "../../store/libraryApi";
 import type { Collection } from "../../types/items";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { ListRow } from "../ListRow";
 import { BottomSheet } from "../overlays/BottomSheet";
 import { CollectionFormSheet } from "./CollectionFormSheet";
@@ -40,7 +40,7 @@ export function CollectionPickerSheet({
       onClose={onClose}
       isPadded={false}
       footer={
-        <ActionButton
+        <LabeledButton
           label="New collection"
           icon="add"
           variant="tonal"

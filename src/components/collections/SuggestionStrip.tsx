@@ -7,7 +7,7 @@ import { acceptSuggestion, dismissSuggestion } from "../../services/collections/
 import { formatCount } from "../../services/format";
 import { SPACE } from "../../theme/tokens";
 import type { CollectionSuggestion } from "../../types/items";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Column, Row } from "../Flex";
 import { Surface } from "../Surface";
 import { Typography } from "../Typography";
@@ -52,14 +52,14 @@ function SuggestionCard({ suggestion }: { suggestion: CollectionSuggestion }) {
         </Typography>
       </Column>
       <Row gap="sm">
-        <ActionButton
+        <LabeledButton
           label="Create"
           accessibilityLabel={`Create ${name}`}
           variant="tonal"
           isCompact
           onPress={runCreate}
         />
-        <ActionButton
+        <LabeledButton
           label="Dismiss"
           accessibilityLabel={`Dismiss ${name}`}
           variant="plain"

@@ -5,7 +5,7 @@ import { useToast } from "../../hooks/useToast";
 import { followFeed } from "../../services/feeds/subscriptions";
 import { formatDay } from "../../services/format";
 import type { FeedCandidate } from "../../types/feeds";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Column, Row } from "../Flex";
 import { Notice } from "../Notice";
 import { Surface } from "../Surface";
@@ -54,7 +54,7 @@ export function FeedCandidateCard({ candidate, groupName }: FeedCandidateCardPro
       {followedFeedId ? (
         <Notice icon="checkmark-circle-outline" message="You already follow this feed." />
       ) : (
-        <ActionButton
+        <LabeledButton
           label="Follow"
           accessibilityLabel={`Follow ${title}`}
           isBusy={isFollowing}

@@ -1,12 +1,12 @@
 import { useFeedRefresh } from "../../hooks/feeds/useFeedRefresh";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Notice } from "../Notice";
 
 export function FeedErrorNotice({ feedId, message }: { feedId: string; message: string }) {
   const { progress, refreshScope } = useFeedRefresh({ feedId });
   return (
     <Notice message={message} isError>
-      <ActionButton
+      <LabeledButton
         label="Retry"
         variant="plain"
         isCompact

@@ -7,7 +7,7 @@ import { getMediaKind } from "../../services/feeds/feedLabels";
 import { loadFullArticle } from "../../services/feeds/fullText";
 import { MAX_CONTENT_WIDTH, SPACE } from "../../theme/tokens";
 import type { FeedArticleDetail, FeedListKey } from "../../types/feeds";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Column, Row } from "../Flex";
 import { IconButton } from "../IconButton";
 
@@ -49,7 +49,7 @@ function LoadFullArticleButton({ articleId }: { articleId: string }) {
   const dependencies = useDependencies();
   const [loadArticle, isLoading] = useAsyncAction(() => loadFullArticle(dependencies, articleId));
   return (
-    <ActionButton
+    <LabeledButton
       label="Load full article"
       icon="reader-outline"
       variant="plain"

@@ -3,13 +3,13 @@ import Animated, { FadeInUp } from "react-native-reanimated";
 
 import { formatCount } from "../../services/format";
 import { DURATION_MS, RADIUS, SPACE } from "../../theme/tokens";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 
 /** Floats over the top of an article list. */
 export function NewArticlesButton({ count, onPress }: { count: number; onPress: () => void }) {
   return (
     <Animated.View entering={FadeInUp.duration(DURATION_MS.medium)} style={styles.container}>
-      <ActionButton
+      <LabeledButton
         label={formatCount(count, "new article")}
         icon="arrow-up"
         isCompact

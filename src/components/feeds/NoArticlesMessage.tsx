@@ -1,5 +1,5 @@
 import type { FeedArticleFilter } from "../../types/feeds";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { StatusMessage } from "../StatusMessage";
 
 const MESSAGES = {
@@ -30,9 +30,9 @@ export function NoArticlesMessage({ filter, onShowAll, onRefresh }: NoArticlesMe
   return (
     <StatusMessage {...MESSAGES[filter]}>
       {filter === "all" ? (
-        <ActionButton label="Check for articles" variant="tonal" onPress={onRefresh} />
+        <LabeledButton label="Check for articles" variant="tonal" onPress={onRefresh} />
       ) : (
-        <ActionButton label="Show all articles" variant="tonal" onPress={onShowAll} />
+        <LabeledButton label="Show all articles" variant="tonal" onPress={onShowAll} />
       )}
     </StatusMessage>
   );

@@ -1,7 +1,7 @@
 import { describeOpmlImport, describeProgress } from "../../services/feeds/feedLabels";
 import { formatCount } from "../../services/format";
 import type { FeedProgress, OpmlImportReport } from "../../types/feeds";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Dialog } from "../overlays/Dialog";
 import { Typography } from "../Typography";
 import { RefreshProgress } from "./FeedTitleBar";
@@ -26,7 +26,7 @@ export function OpmlReportDialog({ report, progress, onClose }: OpmlReportDialog
           </Typography>
         </>
       )}
-      <ActionButton label="Done" onPress={onClose} />
+      <LabeledButton label="Done" onPress={onClose} />
     </Dialog>
   );
 }

@@ -6,7 +6,7 @@ import { useAudioPlayback } from "../../hooks/library/useAudioPlayback";
 import { formatDuration } from "../../services/format";
 import { TOUCH_TARGET } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Column, Row } from "../Flex";
 import { IconButton } from "../IconButton";
 import { Surface } from "../Surface";
@@ -69,7 +69,7 @@ export function AudioPlayerCard({
           label={`Back ${SKIP_SEC} seconds`}
           onPress={() => seekTo(Math.max(0, positionSec - SKIP_SEC))}
         />
-        <ActionButton
+        <LabeledButton
           label={isPlaying ? "Pause" : "Play"}
           icon={isPlaying ? "pause" : "play"}
           onPress={togglePlayback}

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { useItemActions } from "../../hooks/library/useItemActions";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import type { ItemDetail } from "../../types/items";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { MarkdownText } from "../MarkdownText";
 import { AudioPlayerCard } from "./AudioPlayerCard";
 import { LinkContent } from "./LinkContent";
@@ -19,13 +19,13 @@ export function ItemContent({ item }: { item: ItemDetail }) {
   const { type, body, mediaPath } = item;
   if (type === "link") return <LinkContent item={item} />;
   if (type === "file")
-    return <ActionButton label="Open file" icon="open-outline" onPress={openFile} />;
+    return <LabeledButton label="Open file" icon="open-outline" onPress={openFile} />;
   if (type === "audio" && mediaPath)
     return <AudioPlayerCard path={mediaPath} storedDurationSec={item.durationSec ?? 0} />;
   if (type === "note" && body) return <MarkdownText markdown={body} onOpenUrl={openUrl} />;
   if (type === "quote" && item.url)
     return (
-      <ActionButton
+      <LabeledButton
         label="Open in browser"
         icon="globe-outline"
         variant="tonal"

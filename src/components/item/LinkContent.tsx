@@ -4,7 +4,7 @@ import { useItemToggles } from "../../hooks/library/useItemToggles";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { ItemDetail } from "../../types/items";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Column } from "../Flex";
 import { isPartlyRead } from "../library/itemPresentation";
 import { Notice } from "../Notice";
@@ -26,7 +26,7 @@ export function LinkContent({ item }: { item: ItemDetail }) {
       <FetchNotice item={item} />
       <Column gap="sm">
         {(hasArticle || (item.extractStatus !== "ok" && !hasFile)) && (
-          <ActionButton
+          <LabeledButton
             label={isPartlyRead(item) ? "Continue reading" : "Read"}
             icon="book-outline"
             variant={hasArticle ? "filled" : "tonal"}
@@ -34,9 +34,9 @@ export function LinkContent({ item }: { item: ItemDetail }) {
           />
         )}
         {hasFile && (
-          <ActionButton label="Open saved copy" icon="document-outline" onPress={openFile} />
+          <LabeledButton label="Open saved copy" icon="document-outline" onPress={openFile} />
         )}
-        <ActionButton
+        <LabeledButton
           label="Open in browser"
           icon="globe-outline"
           variant={hasArticle || hasFile ? "tonal" : "filled"}
@@ -73,7 +73,7 @@ function FetchNotice({ item }: { item: ItemDetail }) {
     : `${lastError} Tuckleaf will try again shortly.`;
   return (
     <Notice message={message} isError={hasFailed}>
-      <ActionButton label="Retry" variant="plain" isCompact onPress={retryFetch} />
+      <LabeledButton label="Retry" variant="plain" isCompact onPress={retryFetch} />
     </Notice>
   );
 }

@@ -8,7 +8,7 @@ import { useDependencies } from "../../hooks/useDependencies";
 import { RADIUS, SPACE } from "../../theme/tokens";
 import { createStyleHook } from "../../theme/useTheme";
 import type { ItemSummary } from "../../types/items";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Icon } from "../Icon";
 import { Surface } from "../Surface";
 import { SwipeRow } from "../SwipeRow";
@@ -89,7 +89,7 @@ export const LibraryCell = memo(function LibraryCell({
           </SwipeRow>
         )}
         {item.extractStatus === "failed" && (
-          <ActionButton
+          <LabeledButton
             label="Retry"
             icon="refresh"
             variant="tonal"

@@ -4,7 +4,7 @@ import { useItemSelection } from "../../hooks/library/useItemSelection";
 import { useSetting } from "../../hooks/useSetting";
 import { useListItemsInfiniteQuery } from "../../store/libraryApi";
 import type { LibraryFilter } from "../../types/library";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { ScreenLayout } from "../ScreenLayout";
 import { QueryFallback, StatusMessage } from "../StatusMessage";
 import { FilterChips, isFilterActive } from "./FilterChips";
@@ -48,7 +48,7 @@ export function LibraryView({ scope, titleBar, searchField, emptyMessage }: Libr
           title="Nothing here"
           message="No items match these filters."
         >
-          <ActionButton label="Show all" variant="tonal" onPress={() => changeFilter({})} />
+          <LabeledButton label="Show all" variant="tonal" onPress={() => changeFilter({})} />
         </StatusMessage>
       );
     }

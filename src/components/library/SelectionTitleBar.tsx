@@ -1,6 +1,6 @@
 import type { ItemSelection } from "../../hooks/library/useItemSelection";
 import { formatCount } from "../../services/format";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { IconButton } from "../IconButton";
 import { TitleBar } from "../TitleBar";
 
@@ -12,7 +12,7 @@ export function SelectionTitleBar({ selection }: { selection: ItemSelection }) {
         <IconButton icon="close" label="Cancel selection" onPress={selection.endSelection} />
       }
     >
-      <ActionButton label="Select all" variant="plain" isCompact onPress={selection.selectAll} />
+      <LabeledButton label="Select all" variant="plain" isCompact onPress={selection.selectAll} />
     </TitleBar>
   );
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 
 import { useDiscardGuard } from "../../hooks/useConfirmation";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { BottomSheet } from "./BottomSheet";
 
 type FormSheetProps = PropsWithChildren<{
@@ -27,7 +27,7 @@ export function FormSheet({
       {...props}
       onClose={() => !form.isSubmitting && requestClose()}
       footer={
-        <ActionButton label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
+        <LabeledButton label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
       }
     />
   );

@@ -1,7 +1,7 @@
 import { type PropsWithChildren, useCallback, useState } from "react";
 
 import { type Confirmation, ConfirmationContext } from "../../hooks/useConfirmation";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Dialog } from "./Dialog";
 import { OverlayHost } from "./OverlayHost";
 
@@ -31,12 +31,12 @@ export function OverlayProvider({ children }: PropsWithChildren) {
             message={pending.message}
             onClose={() => submitAnswer(false)}
           >
-            <ActionButton
+            <LabeledButton
               label={pending.confirmLabel}
               variant={pending.isDestructive === false ? "filled" : "danger"}
               onPress={() => submitAnswer(true)}
             />
-            <ActionButton
+            <LabeledButton
               label={pending.cancelLabel ?? "Cancel"}
               variant="plain"
               onPress={() => submitAnswer(false)}

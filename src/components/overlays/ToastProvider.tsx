@@ -17,7 +17,7 @@ import { type Toast, ToastContext } from "../../hooks/useToast";
 import { useAppSelector } from "../../store/createStore";
 import { DURATION_MS, RADIUS, SPACE } from "../../theme/tokens";
 import { createStyleHook, ThemeScope, useTheme } from "../../theme/useTheme";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Typography } from "../Typography";
 
 const SHORT_TOAST_MS = 2500;
@@ -82,7 +82,7 @@ function ToastView({ toast: { message, action }, onHide }: { toast: Toast; onHid
       </Typography>
       {action && (
         <>
-          <ActionButton
+          <LabeledButton
             label={action.label}
             variant="plain"
             onPress={() => {

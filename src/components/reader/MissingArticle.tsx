@@ -4,7 +4,7 @@ import { useDependencies } from "../../hooks/useDependencies";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { refetchLink, retryLink } from "../../services/links/updateSavedCopy";
 import type { Item } from "../../types/items";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { StatusMessage } from "../StatusMessage";
 
 const BROWSER_HINT = "If you can read it in the browser, choose “Update saved copy” there.";
@@ -27,7 +27,7 @@ export function MissingArticle({ item }: { item: Item }) {
         title="This link is a file"
         message="A copy is saved on this phone."
       >
-        <ActionButton label="Open file" onPress={openFile} />
+        <LabeledButton label="Open file" onPress={openFile} />
       </StatusMessage>
     );
   }
@@ -38,8 +38,8 @@ export function MissingArticle({ item }: { item: Item }) {
         title="Couldn't extract article"
         message={`${lastError ?? "This page has no article text."} ${BROWSER_HINT}`}
       >
-        <ActionButton label="Open in browser" onPress={openBrowser} />
-        <ActionButton label="Retry" variant="tonal" isBusy={isRetrying} onPress={retryFetch} />
+        <LabeledButton label="Open in browser" onPress={openBrowser} />
+        <LabeledButton label="Retry" variant="tonal" isBusy={isRetrying} onPress={retryFetch} />
       </StatusMessage>
     );
   }
@@ -62,8 +62,8 @@ export function MissingArticle({ item }: { item: Item }) {
           : "It opens here as soon as it's ready."
       }
     >
-      {lastError !== null && <ActionButton label="Retry" onPress={retryFetch} />}
-      <ActionButton label="Open in browser" variant="tonal" onPress={openBrowser} />
+      {lastError !== null && <LabeledButton label="Retry" onPress={retryFetch} />}
+      <LabeledButton label="Open in browser" variant="tonal" onPress={openBrowser} />
     </StatusMessage>
   );
 }

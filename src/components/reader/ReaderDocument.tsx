@@ -6,7 +6,7 @@ import { useRendererRecovery } from "../../hooks/useRendererRecovery";
 import type { ImagePaths } from "../../services/reader/readerImages";
 import { useGetReaderDocumentUriQuery } from "../../store/readerApi";
 import type { ImageStorage, ReaderArticle, ReaderInsets } from "../../types/reader";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { StatusMessage } from "../StatusMessage";
 
 type ReaderDocumentProps = {
@@ -34,7 +34,7 @@ export function ReaderDocument({ imageStorage, onMessage, ...state }: ReaderDocu
         title="Couldn't show the article"
         message={error?.message}
       >
-        <ActionButton label="Retry" onPress={() => refetch().then(() => setHasFailed(false))} />
+        <LabeledButton label="Retry" onPress={() => refetch().then(() => setHasFailed(false))} />
       </StatusMessage>
     );
   }

@@ -44,33 +44,33 @@ export function ReaderSettingsControls() {
 
   return (
     <Column gap="sm">
-      <SettingRow label="Font">
+      <ReaderOption label="Font">
         <SegmentedControl label="Font" options={FONT_OPTIONS} {...bindSetting("font")} />
-      </SettingRow>
-      <SettingRow label="Size">
+      </ReaderOption>
+      <ReaderOption label="Size">
         <Stepper name="text size" range={READER_SIZE_RANGE} {...bindSetting("size")} />
-      </SettingRow>
-      <SettingRow label="Line height">
+      </ReaderOption>
+      <ReaderOption label="Line height">
         <Stepper
           name="line height"
           range={READER_LINE_HEIGHT_RANGE}
           {...bindSetting("lineHeight")}
         />
-      </SettingRow>
-      <SettingRow label="Theme" minControlWidth={220}>
+      </ReaderOption>
+      <ReaderOption label="Theme" minControlWidth={220}>
         <SegmentedControl label="Theme" options={THEME_OPTIONS} {...bindSetting("theme")} />
-      </SettingRow>
-      <SettingRow label="Width">
+      </ReaderOption>
+      <ReaderOption label="Width">
         <SegmentedControl label="Width" options={WIDTH_OPTIONS} {...bindSetting("width")} />
-      </SettingRow>
+      </ReaderOption>
     </Column>
   );
 }
 
-type SettingRowProps = PropsWithChildren<{ label: string; minControlWidth?: number }>;
+type ReaderOptionProps = PropsWithChildren<{ label: string; minControlWidth?: number }>;
 
 /** Spare width goes to the label first, which aligns the controls. Without any, the control wraps. */
-function SettingRow({ label, minControlWidth = 180, children }: SettingRowProps) {
+function ReaderOption({ label, minControlWidth = 180, children }: ReaderOptionProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <Row gap="xs" isWrapping>

@@ -9,7 +9,7 @@ import { saveArticleQuote } from "../../services/reader/saveArticleQuote";
 import { DURATION_MS, RADIUS, SPACE } from "../../theme/tokens";
 import { createStyleHook } from "../../theme/useTheme";
 import type { ReaderArticle } from "../../types/reader";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 
 type TextSelectionBarProps = {
   article: ReaderArticle;
@@ -40,14 +40,14 @@ export function TextSelectionBar({ article, text, bottomInset, onDone }: TextSel
       exiting={FadeOut.duration(DURATION_MS.short)}
       style={[styles.bar, { bottom: bottomInset + SPACE.lg }]}
     >
-      <ActionButton
+      <LabeledButton
         label="Copy"
         icon="copy-outline"
         variant="plain"
         isCompact
         onPress={copySelection}
       />
-      <ActionButton label="Save as quote" icon="chatbox-outline" isCompact onPress={saveQuote} />
+      <LabeledButton label="Save as quote" icon="chatbox-outline" isCompact onPress={saveQuote} />
     </Animated.View>
   );
 }

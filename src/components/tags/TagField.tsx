@@ -8,7 +8,7 @@ import {
   type TagInput,
 } from "../../services/tags/tagInput";
 import { useListTagsQuery } from "../../store/libraryApi";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Chip } from "../Chip";
 import { Row } from "../Flex";
 import { TextField } from "../TextField";
@@ -51,7 +51,7 @@ export function TagField({ input, onChange, error }: TagFieldProps) {
       autoCorrect={false}
       trailing={
         text.trim() !== "" && (
-          <ActionButton
+          <LabeledButton
             label="Add"
             accessibilityLabel="Add this tag"
             variant="plain"

@@ -7,7 +7,7 @@ import { formatAge, formatCount, joinDetails } from "../../services/format";
 import { RADIUS, SPACE } from "../../theme/tokens";
 import { createStyleHook } from "../../theme/useTheme";
 import type { Watcher } from "../../types/watchers";
-import { ActionButton } from "../ActionButton";
+import { LabeledButton } from "../LabeledButton";
 import { Column, Row } from "../Flex";
 import { Notice } from "../Notice";
 import { MenuButton } from "../overlays/MenuButton";
@@ -58,9 +58,9 @@ export function WatcherCard({ watcher }: { watcher: Watcher }) {
       </Column>
       {lastError ? <Notice message={lastError} isError /> : null}
       {isPaused ? (
-        <ActionButton label="Resume" icon="play" isCompact onPress={runResume} />
+        <LabeledButton label="Resume" icon="play" isCompact onPress={runResume} />
       ) : (
-        <ActionButton
+        <LabeledButton
           label="Check now"
           icon="refresh"
           variant="tonal"

@@ -15,7 +15,7 @@ import { saveCapture } from "../capture/saveCapture";
 import { createCollection, deleteCollection } from "../collections/collections";
 import { importFile } from "../imports/importFile";
 import { deleteItems, moveItems } from "../items/bulkActions";
-import { updateItem } from "../items/itemWrites";
+import { writeItemChanges } from "../items/itemWrites";
 import { DEFAULT_SETTINGS } from "../settings/defaultSettings";
 import { exportLibrary } from "./exportLibrary";
 
@@ -67,7 +67,7 @@ it("returns every entity and media byte after an import", async () => {
         const { itemId } = await (content.kind === "files"
           ? saveFile(source, content.name, content.bytes)
           : saveCapture(source, content, { tagNames }));
-        await source.database.runTransaction((handle) => updateItem(handle, itemId, fields));
+        await source.database.runTransaction((handle) => writeItemChanges(handle, itemId, fields));
       }
 
       expect(await copyThroughExport(source)).toEqual(await snapshotLibrary(source));

@@ -4,7 +4,7 @@ import { type NoteRow, readNoteRows } from "../../database/backup/readEntityRows
 import type { ProgressListener } from "../../types/backup";
 import type { Dependencies } from "../../types/dependencies";
 import { AppError } from "../../types/errors";
-import { sanitizeFileName, splitFileName } from "../files/storagePaths";
+import { createSafeFileName, splitFileName } from "../files/storagePaths";
 import { prepareExportPath } from "./shareArchive";
 import { runStorageOperation } from "./storageOperation";
 
@@ -41,11 +41,11 @@ export function exportNotes(
 function createFileNameGenerator(): (title: string) => string {
   const useCounts = new Map<string, number>();
   return (title) => {
-    const { stem } = splitFileName(sanitizeFileName(`${title}.md`));
+    const { stem } = splitFileName(createSafeFileName(`${title}.md`));
     const key = stem.toUpperCase().toLowerCase();
     const useCount = (useCounts.get(key) ?? 0) + 1;
     useCounts.set(key, useCount);
-    // sanitizeFileName replaces "~", so a numbered name never equals another title.
+    // createSafeFileName replaces "~", so a numbered name never equals another title.
     return useCount === 1 ? `${stem}.md` : `${stem} ~${useCount}.md`;
   };
 }

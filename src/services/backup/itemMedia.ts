@@ -4,7 +4,7 @@ import { getItemDirectory } from "../files/storagePaths";
 import { createUnsafePathError } from "./archives";
 import type { EntityRecord } from "./recordSchemas";
 
-// The output of sanitizeFileName: no separator, no URI escape and no leading dot.
+// The output of createSafeFileName: no separator, no URI escape and no leading dot.
 const FILE_NAME_PATTERN = /^(?!\.)[\w .,()\u00a0-\uffff-]{1,200}$/;
 
 type ItemRecord = EntityRecord<"items">;

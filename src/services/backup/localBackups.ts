@@ -61,8 +61,8 @@ export async function deleteBackup(dependencies: Dependencies, backupId: string)
 }
 
 /** Returns a new path whose file the storage operation deletes unless a record names it. */
-export async function reserveBackupPath({ database, createId }: Dependencies): Promise<string> {
-  const path = `${BACKUPS_DIRECTORY}/${createId()}.zip`;
+export async function reserveBackupPath({ database, createUuid }: Dependencies): Promise<string> {
+  const path = `${BACKUPS_DIRECTORY}/${createUuid()}.zip`;
   await insertCleanupCandidates(database, [path]);
   return path;
 }
@@ -73,12 +73,12 @@ export async function writeBackupFile(
   executor: SqlExecutor,
   options: ArchiveOptions & { kind: BackupKind },
 ): Promise<{ record: BackupRecord; mediaPaths: string[] }> {
-  const { fileStore, createId, getNow } = dependencies;
+  const { fileStore, createUuid, getNow } = dependencies;
   const { kind, targetPath: path } = options;
   const createdAt = getNow();
   const { itemCount, mediaPaths } = await writeArchive(dependencies, executor, options);
   const sizeBytes = (await fileStore.getInfo(path))?.sizeBytes ?? 0;
-  return { record: { id: createId(), path, kind, createdAt, itemCount, sizeBytes }, mediaPaths };
+  return { record: { id: createUuid(), path, kind, createdAt, itemCount, sizeBytes }, mediaPaths };
 }
 
 async function releaseBackups(transaction: SqlExecutor, records: BackupRecord[]): Promise<void> {

@@ -17,7 +17,7 @@ export function runStorageOperation<Result>(
   callback: (directory: string) => Promise<Result>,
 ): Promise<Result> {
   return dependencies.storageMutex.runExclusive(async () => {
-    const directory = `${TEMPORARY_DIRECTORY}/${dependencies.createId()}`;
+    const directory = `${TEMPORARY_DIRECTORY}/${dependencies.createUuid()}`;
     await deleteUnreferencedFiles(dependencies);
     try {
       await insertCleanupCandidates(dependencies.database, [directory]);

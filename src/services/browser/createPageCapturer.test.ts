@@ -10,7 +10,7 @@ const REPLY = { requestId: "request-1", url: ARTICLE_URL, html: createArticlePag
 afterEach(() => vi.useRealTimers());
 
 function createCapturer() {
-  return createPageCapturer({ ...createTestDependencies(), createId: () => REPLY.requestId });
+  return createPageCapturer({ ...createTestDependencies(), createUuid: () => REPLY.requestId });
 }
 
 function captureWithReplies(replies: unknown[], capturer = createCapturer()) {

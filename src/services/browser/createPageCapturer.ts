@@ -22,11 +22,11 @@ const replySchema = z.object({
 
 type CaptureReply = z.infer<typeof replySchema>;
 
-export function createPageCapturer({ articleExtractor, createId }: Dependencies) {
+export function createPageCapturer({ articleExtractor, createUuid }: Dependencies) {
   const resolversByRequestId = new Map<string, (reply: CaptureReply) => void>();
 
   function requestReply(runScript: (script: string) => void): Promise<CaptureReply | null> {
-    const requestId = createId();
+    const requestId = createUuid();
     return new Promise<CaptureReply | null>((resolve) => {
       const timer = setTimeout(() => resolve(null), CAPTURE_TIMEOUT_MS);
       resolversByRequestId.set(requestId, (reply) => {

@@ -9,7 +9,7 @@ import {
   insertItems,
   type NewItem,
   notifyLibraryChange,
-  updateItem,
+  writeItemChanges,
 } from "../items/itemWrites";
 import { parseNoteFields, parseQuoteFields } from "../items/textFields";
 import { upsertLink } from "../links/saveLink";
@@ -71,7 +71,7 @@ async function commitLink(
 async function appendNotes(transaction: SqlExecutor, itemId: string, text: string) {
   const { notes } = await requireItem(transaction, itemId);
   if (notes.includes(text)) return;
-  await updateItem(transaction, itemId, { notes: notes ? `${notes}\n\n${text}` : text });
+  await writeItemChanges(transaction, itemId, { notes: notes ? `${notes}\n\n${text}` : text });
 }
 
 async function commitItems(

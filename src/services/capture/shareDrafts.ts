@@ -12,7 +12,7 @@ import type { Organization } from "../../types/items";
 import { removeDuplicates } from "../arrays";
 import { describeError } from "../describeError";
 import { copyExternalFile, discardPath } from "../files/fileOperations";
-import { sanitizeFileName, SHARES_DIRECTORY } from "../files/storagePaths";
+import { createSafeFileName, SHARES_DIRECTORY } from "../files/storagePaths";
 import { MAX_FILE_BYTES } from "../limits";
 import { interpretSharedText } from "./interpretSharedText";
 import { type CaptureResult, saveCapture } from "./saveCapture";
@@ -22,8 +22,8 @@ type StoredShare = { text: string; title: string; files: StoredFile[]; warnings:
 
 /** Stores `payload`, with copies of its files, so that it survives until the user saves it. */
 export async function receiveShare(dependencies: Dependencies, payload: SharedPayload) {
-  const { database, createId, getNow, notifyChange } = dependencies;
-  const id = createId();
+  const { database, createUuid, getNow, notifyChange } = dependencies;
+  const id = createUuid();
   const text = payload.text?.trim() ?? "";
   const { files, errors } = await copySharedFiles(dependencies, id, payload.files);
   try {
@@ -96,7 +96,7 @@ async function copySharedFiles(
   const files: StoredFile[] = [];
   const errors: unknown[] = [];
   for (const [index, source] of sources.entries()) {
-    const path = `${getDraftDirectory(draftId)}/${index}-${sanitizeFileName(source.name)}`;
+    const path = `${getDraftDirectory(draftId)}/${index}-${createSafeFileName(source.name)}`;
     try {
       const sizeBytes = await copyExternalFile(dependencies, source, path, MAX_FILE_BYTES);
       files.push({ path, name: source.name, mimeType: source.mimeType, sizeBytes });

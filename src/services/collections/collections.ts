@@ -32,13 +32,13 @@ export async function listCollections({ database }: Dependencies): Promise<Colle
 }
 
 export async function insertCollection(
-  { createId, getNow }: Dependencies,
+  { createUuid, getNow }: Dependencies,
   transaction: SqlExecutor,
   input: CollectionInput,
 ): Promise<Collection> {
   const name = parseCollectionName(input.name);
   const color = input.color ?? getDefaultColor(name);
-  const collection = { id: createId(), name, color, createdAt: getNow() };
+  const collection = { id: createUuid(), name, color, createdAt: getNow() };
   await writeCollection(transaction, collection);
   return collection;
 }

@@ -22,8 +22,8 @@ export function listSuggestions({ database }: Dependencies): Promise<CollectionS
 }
 
 export async function dismissSuggestion(dependencies: Dependencies, key: SuggestionKey) {
-  const { database, createId, getNow, notifyChange } = dependencies;
-  await insertDismissal(database, { ...key, id: createId(), createdAt: getNow() });
+  const { database, createUuid, getNow, notifyChange } = dependencies;
+  await insertDismissal(database, { ...key, id: createUuid(), createdAt: getNow() });
   notifyChange({ table: "collectionSuggestions" });
 }
 

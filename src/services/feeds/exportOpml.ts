@@ -6,10 +6,10 @@ import { formatOpml } from "./opml";
 
 /** Opens the share sheet with an OPML file of all subscriptions. */
 export async function exportOpml(dependencies: Dependencies): Promise<void> {
-  const { database, fileStore, externalApps, createId } = dependencies;
+  const { database, fileStore, externalApps, createUuid } = dependencies;
   const feeds = sortByText(await selectFeeds(database), (feed) => feed.title);
   // The receiving app can read the file after the sheet closes, so cleanup deletes it later.
-  const path = `${TEMPORARY_DIRECTORY}/${createId()}/tuckleaf-feeds.opml`;
+  const path = `${TEMPORARY_DIRECTORY}/${createUuid()}/tuckleaf-feeds.opml`;
   await fileStore.writeBytes(path, new TextEncoder().encode(formatOpml(feeds)));
   await externalApps.shareFile(fileStore.getUri(path), "text/x-opml");
 }

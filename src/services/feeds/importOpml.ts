@@ -35,7 +35,7 @@ export async function importOpml(
 ): Promise<OpmlImportReport> {
   const outlines = await parseOpmlInSlices(text);
   const candidates = await runStepsInSlices(
-    mapInSteps(outlines, (outline) => convertOutline(outline, dependencies.createId())),
+    mapInSteps(outlines, (outline) => convertOutline(outline, dependencies.createUuid())),
   );
   const validFeeds = candidates.filter((feed) => feed !== null);
 

@@ -1,6 +1,6 @@
 import type { Dependencies } from "../../types/dependencies";
 import type { SaveResult } from "../../types/items";
-import { notifyLibraryChange, updateItem } from "../items/itemWrites";
+import { notifyLibraryChange, writeItemChanges } from "../items/itemWrites";
 import { upsertLink } from "../links/saveLink";
 import { getArticleTitle } from "./feedLabels";
 import { getFeedArticleBody } from "./articleBody";
@@ -25,7 +25,7 @@ export async function saveFeedArticle(
     const link = await upsertLink(dependencies, transaction, { url, title, origin: "feed" });
     if (!link.isDuplicate) {
       const changes = { excerpt, siteName, author, language, publishedAt };
-      await updateItem(transaction, link.itemId, changes, body.html ? body : undefined);
+      await writeItemChanges(transaction, link.itemId, changes, body.html ? body : undefined);
     }
     return link;
   });

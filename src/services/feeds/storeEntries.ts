@@ -12,11 +12,11 @@ import { mapInSteps, runStepsInSlices } from "../steps";
 
 const WRITE_BATCH_SIZE = 100;
 
-type StoreContext = Pick<Dependencies, "createId"> & { feedId: string; now: number };
+type StoreContext = Pick<Dependencies, "createUuid"> & { feedId: string; now: number };
 
 /** Inserts the new entries of a feed and updates the edited ones. Returns the written ids. */
 export async function storeEntries(
-  { createId, getNow }: Pick<Dependencies, "createId" | "getNow">,
+  { createUuid, getNow }: Pick<Dependencies, "createUuid" | "getNow">,
   transaction: SqlExecutor,
   feedId: string,
   entries: IncomingEntry[],
@@ -27,7 +27,7 @@ export async function storeEntries(
     linkTitleHashes: entries.map((entry) => entry.linkTitleHash),
     storyKeys: entries.flatMap(listStoryKeys),
   });
-  const rows = await runStepsInSlices(buildRows({ createId, feedId, now }, entries, storedKeys));
+  const rows = await runStepsInSlices(buildRows({ createUuid, feedId, now }, entries, storedKeys));
   const articles = rows.filter((row) => !row.storedKey?.isPruned);
 
   await releaseGuids(
@@ -61,7 +61,7 @@ function* buildRows(context: StoreContext, entries: IncomingEntry[], storedKeys:
   const usedStoryKeys = new Set(storedKeys.map((key) => key.storyKey));
 
   // With a shared prefix, the ids of one refresh fall on a few index pages instead of one each.
-  const idPrefix = context.createId();
+  const idPrefix = context.createUuid();
 
   // Feeds list their newest entry first, and the later row comes first among equal dates.
   return yield* mapInSteps(changedEntries.reverse(), (incoming, index) => {

@@ -47,7 +47,7 @@ export async function followFeed(
     const feeds = await selectFeeds(transaction);
     assertNotFollowed(feeds, [feedUrl, download.finalUrl]);
     const groupName = resolveGroupName(input.groupName ?? null, feeds);
-    const newFeed = buildFeed({ id: dependencies.createId(), feedUrl, groupName });
+    const newFeed = buildFeed({ id: dependencies.createUuid(), feedUrl, groupName });
     const feed = { ...newFeed, ...getSuccessChanges(newFeed, download, dependencies.getNow()) };
     await insertFeeds(transaction, [feed]);
     await storeEntries(dependencies, transaction, feed.id, download.entries);

@@ -6,12 +6,16 @@ const THUMBNAIL_WIDTH = 720;
 
 /** Returns the path of a new thumbnail in the item's directory, or null for an undecodable image. */
 export async function createThumbnail(
-  { imageResizer, logger, createId }: Pick<Dependencies, "imageResizer" | "logger" | "createId">,
+  {
+    imageResizer,
+    logger,
+    createUuid,
+  }: Pick<Dependencies, "imageResizer" | "logger" | "createUuid">,
   itemId: string,
   sourcePath: string,
 ): Promise<string | null> {
   // Image views cache by URI, so each thumbnail gets a name of its own.
-  const thumbnailPath = `${getItemDirectory(itemId)}/thumbnail-${createId()}.webp`;
+  const thumbnailPath = `${getItemDirectory(itemId)}/thumbnail-${createUuid()}.webp`;
   try {
     await imageResizer.writeThumbnail(sourcePath, thumbnailPath, THUMBNAIL_WIDTH);
     return thumbnailPath;

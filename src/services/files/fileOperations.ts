@@ -3,7 +3,7 @@ import type { Dependencies } from "../../types/dependencies";
 import { AppError } from "../../types/errors";
 import { TEMPORARY_DIRECTORY } from "./storagePaths";
 
-type FileDependencies = Pick<Dependencies, "fileStore" | "logger" | "createId">;
+type FileDependencies = Pick<Dependencies, "fileStore" | "logger" | "createUuid">;
 
 export function assertFileSize(name: string, sizeBytes: number | null, maxBytes: number): void {
   if (sizeBytes !== null && sizeBytes > maxBytes) {
@@ -53,7 +53,7 @@ export async function runInTemporaryDirectory<Result>(
   dependencies: FileDependencies,
   callback: (directory: string) => Promise<Result>,
 ): Promise<Result> {
-  const directory = `${TEMPORARY_DIRECTORY}/${dependencies.createId()}`;
+  const directory = `${TEMPORARY_DIRECTORY}/${dependencies.createUuid()}`;
   try {
     return await callback(directory);
   } finally {

@@ -1,6 +1,6 @@
 import mime from "mime";
 
-import { sanitizeFileName, splitFileName } from "./storagePaths";
+import { createSafeFileName, splitFileName } from "./storagePaths";
 
 export const GENERIC_MIME_TYPE = "application/octet-stream";
 
@@ -36,5 +36,5 @@ export function getMimeExtension(mimeType: string): string {
 /** Returns a safe file name that has an extension, by which system viewers choose an app. */
 export function createStoredName(name: string, mimeType: string): string {
   const hasKnownExtension = mime.getType(splitFileName(name).extension) !== null;
-  return sanitizeFileName(hasKnownExtension ? name : `${name}${getMimeExtension(mimeType)}`);
+  return createSafeFileName(hasKnownExtension ? name : `${name}${getMimeExtension(mimeType)}`);
 }

@@ -20,7 +20,7 @@ export function splitFileName(name: string): { stem: string; extension: string }
 }
 
 /** Returns `name` as one path segment that needs no escaping in a file system or a zip. */
-export function sanitizeFileName(name: string): string {
+export function createSafeFileName(name: string): string {
   const { stem, extension } = splitFileName(name.normalize("NFC"));
   const safeStem = takePrefix(stem, MAX_STEM_LENGTH)
     .replace(/[^\w .,()\u00a0-\uffff-]/g, "_")

@@ -6,7 +6,7 @@ import { buildLinkItem, findLinkItemId, PENDING_STATE } from "../links/saveLink"
 import { assignTags } from "../tags/assignTags";
 import { collapseWhitespace } from "../text";
 import { requireItem } from "./getItem";
-import { notifyLibraryChange, updateItem } from "./itemWrites";
+import { notifyLibraryChange, writeItemChanges } from "./itemWrites";
 import { parseNoteFields, parseQuoteFields } from "./textFields";
 
 const EMPTY_PAGE_FIELDS = {
@@ -55,7 +55,7 @@ export async function editItem(dependencies: Dependencies, itemId: string, edits
         tagNames.map((tagName) => ({ itemId, tagName })),
       );
     }
-    await updateItem(transaction, itemId, {
+    await writeItemChanges(transaction, itemId, {
       ...changes,
       collectionId,
       updatedAt: dependencies.getNow(),
@@ -66,7 +66,7 @@ export async function editItem(dependencies: Dependencies, itemId: string, edits
 
 export async function saveItemNotes(dependencies: Dependencies, itemId: string, notes: string) {
   await dependencies.database.runTransaction((transaction) =>
-    updateItem(transaction, itemId, { notes, updatedAt: dependencies.getNow() }),
+    writeItemChanges(transaction, itemId, { notes, updatedAt: dependencies.getNow() }),
   );
   dependencies.notifyChange({ table: "items", ids: [itemId] });
 }

@@ -13,13 +13,13 @@ export type NewItem = Item & { tagNames: string[] };
 
 /** Returns an unsaved item with a new id and defaults for everything that `fields` omits. */
 export function buildItem(
-  { createId, getNow }: Pick<Dependencies, "createId" | "getNow">,
+  { createUuid, getNow }: Pick<Dependencies, "createUuid" | "getNow">,
   fields: Pick<Item, "type" | "title"> & Partial<Item>,
   options: CaptureOptions = {},
 ): NewItem {
   const now = getNow();
   return {
-    id: createId(),
+    id: createUuid(),
     hasCustomTitle: false,
     url: null,
     normalizedUrl: null,
@@ -60,7 +60,7 @@ export function buildItem(
 
 /** Inserts `items` with their tags and search rows. */
 export async function insertItems(
-  dependencies: Pick<Dependencies, "createId">,
+  dependencies: Pick<Dependencies, "createUuid">,
   transaction: SqlExecutor,
   items: NewItem[],
 ): Promise<void> {
@@ -80,7 +80,7 @@ export async function insertItems(
 }
 
 /** Updates an item, its article if one is given, and its search rows. Throws not_found. */
-export async function updateItem(
+export async function writeItemChanges(
   transaction: SqlExecutor,
   itemId: string,
   changes: Partial<Item>,

@@ -12,7 +12,7 @@ import {
 import { deleteItems } from "../items/bulkActions";
 import { editItem } from "../items/editItem";
 import { getItemDetail } from "../items/getItem";
-import { updateItem } from "../items/itemWrites";
+import { writeItemChanges } from "../items/itemWrites";
 import { HOUR_MS, MAX_PAGE_BYTES } from "../limits";
 import { processPendingLinks } from "./processPendingLinks";
 import { buildLinkItem, FETCH_PRIORITY, insertNewLinks, saveLink } from "./saveLink";
@@ -190,7 +190,7 @@ describe("a link that has a feed entry's text", () => {
     ({ itemId } = await saveLink(dependencies, { url: ARTICLE_URL, origin: "feed" }));
     const article = { html: "<p>Entry</p>", text: "Entry", wordCount: 500 };
     await dependencies.database.runTransaction((transaction) =>
-      updateItem(transaction, itemId, {}, article),
+      writeItemChanges(transaction, itemId, {}, article),
     );
   });
 

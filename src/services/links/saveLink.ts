@@ -32,7 +32,7 @@ export function getPlaceholderTitle(url: string): string {
 
 /** Returns an unsaved pending link. Throws if `input.url` is not an http(s) address. */
 export function buildLinkItem(
-  dependencies: Pick<Dependencies, "createId" | "getNow">,
+  dependencies: Pick<Dependencies, "createUuid" | "getNow">,
   input: LinkInput,
 ): NewItem & { normalizedUrl: string } {
   const url = parseTypedUrl(input.url);
@@ -53,7 +53,7 @@ export function buildLinkItem(
 
 /** Inserts the `links` whose URL is neither stored nor earlier in the list, and returns those. */
 export async function insertNewLinks<Link extends NewItem & { normalizedUrl: string }>(
-  dependencies: Pick<Dependencies, "createId">,
+  dependencies: Pick<Dependencies, "createUuid">,
   transaction: SqlExecutor,
   links: Link[],
 ): Promise<Link[]> {
@@ -78,7 +78,7 @@ export async function findLinkItemId(executor: SqlExecutor, url: string): Promis
 
 /** Inserts a link, or adds the collection and tags of `input` to the item that has its URL. */
 export async function upsertLink(
-  dependencies: Pick<Dependencies, "createId" | "getNow">,
+  dependencies: Pick<Dependencies, "createUuid" | "getNow">,
   transaction: SqlExecutor,
   input: LinkInput,
 ): Promise<SaveResult> {

@@ -4,9 +4,9 @@ import type { Dependencies } from "../../types/dependencies";
 import type { Item } from "../../types/items";
 import { discardPath } from "../files/fileOperations";
 import { getMimeExtension } from "../files/mediaTypes";
-import { getItemDirectory, sanitizeFileName, splitFileName } from "../files/storagePaths";
+import { getItemDirectory, createSafeFileName, splitFileName } from "../files/storagePaths";
 import { requireItem } from "../items/getItem";
-import { updateItem } from "../items/itemWrites";
+import { writeItemChanges } from "../items/itemWrites";
 import { MAX_EXCERPT_LENGTH } from "../limits";
 import { collapseWhitespace, truncateText } from "../text";
 import type { DownloadedFile } from "./downloadLink";
@@ -39,24 +39,24 @@ export async function storePage(
     fetchedAt: getNow(),
     updatedAt: getNow(),
   };
-  await updateItem(transaction, item.id, changes, page.article ?? undefined);
+  await writeItemChanges(transaction, item.id, changes, page.article ?? undefined);
 }
 
 /** Stores a linked PDF or other file as the item's offline copy. */
 export async function storeFile(dependencies: Dependencies, item: Item, file: DownloadedFile) {
-  const { database, fileStore, createId, getNow } = dependencies;
+  const { database, fileStore, createUuid, getNow } = dependencies;
   const title = getFileTitle(file, item.domain ?? "");
   // The media type decides the extension, because a name such as "download.php" is misleading.
   const extension = getMimeExtension(file.mimeType) || splitFileName(file.name ?? "").extension;
-  const stem = sanitizeFileName(title);
-  const mediaPath = `${getItemDirectory(item.id)}/${stem} (${createId().slice(0, 8)})${extension}`;
+  const stem = createSafeFileName(title);
+  const mediaPath = `${getItemDirectory(item.id)}/${stem} (${createUuid().slice(0, 8)})${extension}`;
   await fileStore.writeBytes(mediaPath, file.bytes);
   let unusedPath: string | null = mediaPath;
   try {
     unusedPath = await database.runTransaction(async (transaction) => {
       const current = await requireItem(transaction, item.id);
       if (current.normalizedUrl !== item.normalizedUrl) return mediaPath;
-      await updateItem(transaction, item.id, {
+      await writeItemChanges(transaction, item.id, {
         ...PENDING_STATE,
         title: current.hasCustomTitle || current.wordCount !== null ? current.title : title,
         mediaPath,

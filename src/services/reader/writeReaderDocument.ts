@@ -11,7 +11,7 @@ const DOCUMENT_DIRECTORIES: Record<ImageStorage, string> = {
 
 /** Writes the document and its fonts where it can read `imageStorage`, and returns its URI. */
 export async function writeReaderDocument(
-  { fileStore, webViews, logger, createId }: Dependencies,
+  { fileStore, webViews, logger, createUuid }: Dependencies,
   imageStorage: ImageStorage,
 ): Promise<string> {
   const directory = DOCUMENT_DIRECTORIES[imageStorage];
@@ -23,7 +23,7 @@ export async function writeReaderDocument(
     }
     const html = createReaderDocument(
       (name) => fileStore.getUri(`${directory}/${name}.ttf`),
-      createId(),
+      createUuid(),
     );
     await fileStore.writeBytes(documentPath, new TextEncoder().encode(html));
   } catch (error) {

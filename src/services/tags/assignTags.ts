@@ -13,7 +13,7 @@ export function parseTagName(input: string): string {
 
 /** Creates missing tags and links them to their items. The caller updates the search index. */
 export async function assignTags(
-  { createId }: Pick<Dependencies, "createId">,
+  { createUuid }: Pick<Dependencies, "createUuid">,
   transaction: SqlExecutor,
   assignments: TagAssignment[],
 ): Promise<void> {
@@ -23,7 +23,7 @@ export async function assignTags(
   }));
   await insertMissingTags(
     transaction,
-    groups.map(({ name }) => ({ id: createId(), name })),
+    groups.map(({ name }) => ({ id: createUuid(), name })),
   );
   await insertItemTags(
     transaction,

@@ -29,11 +29,11 @@ export async function addWatcher(
   dependencies: Dependencies,
   input: WatcherInput,
 ): Promise<Watcher> {
-  const { database, createId, getNow, notifyChange } = dependencies;
+  const { database, createUuid, getNow, notifyChange } = dependencies;
   const watcher = {
     ...parseWatcherInput(input),
     ...UNCHECKED_STATE,
-    id: createId(),
+    id: createUuid(),
     createdAt: getNow(),
   };
   await database.runTransaction((transaction) => writeUniqueWatcher(transaction, watcher));

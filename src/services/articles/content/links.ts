@@ -23,12 +23,12 @@ export function indexLinkTargets(root: Element, baseUrl: string) {
   const targetIds = new Set<string>();
   for (const link of root.getElementsByTagName("a")) {
     const fragment = getInternalFragment(link.getAttribute("href") ?? "", baseUrl);
-    if (fragment) targetIds.add(createId(fragment));
+    if (fragment) targetIds.add(createUuid(fragment));
   }
   // Deleting the id gives it to only one element.
   return (element: Element) =>
     [element.id, element.getAttribute("name")]
-      .map((name) => name && createId(name))
+      .map((name) => name && createUuid(name))
       .find((id) => id && targetIds.delete(id)) ?? undefined;
 }
 
@@ -40,12 +40,12 @@ export function resolveLinks(blocks: HastNode[], baseUrl: string): void {
     if (tagName !== "a") continue;
     const href = String(properties.href).trim();
     const fragment = getInternalFragment(href, baseUrl);
-    const id = fragment && createId(fragment);
+    const id = fragment && createUuid(fragment);
     properties.href = id && ids.has(id) ? `#${id}` : (resolveWebUrl(href, baseUrl) ?? href);
   }
 }
 
-function createId(name: string): string {
+function createUuid(name: string): string {
   const safeName = name.replace(
     /[^\w-]/g,
     (character) => `_${character.charCodeAt(0).toString(16)}`,

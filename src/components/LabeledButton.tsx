@@ -13,7 +13,7 @@ const VARIANT_COLORS = {
   danger: { background: "danger", foreground: "onPrimary" },
 } as const;
 
-type ActionButtonProps = {
+type LabeledButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
@@ -26,7 +26,7 @@ type ActionButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function ActionButton({
+export function LabeledButton({
   label,
   onPress,
   variant = "filled",
@@ -36,7 +36,7 @@ export function ActionButton({
   isDisabled,
   isBusy,
   style,
-}: ActionButtonProps) {
+}: LabeledButtonProps) {
   const { colors } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
