@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Metro's cache is shared between checkouts, and a DOM component's entry holds an absolute path.
+config.cacheVersion = __dirname;
+
 module.exports = config;

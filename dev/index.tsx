@@ -6,6 +6,7 @@ import { createDependencies } from "../src/services/createDependencies";
 import { createPreviewControls, fillSampleLibraryOnce } from "./previewControls";
 import { PreviewFrame } from "./PreviewFrame";
 import { createPreviewAdapters } from "./standIns/createPreviewAdapters";
+import { suppressClickAfterDrag } from "./suppressClickAfterDrag";
 
 // "/" shows the frame, whose iframe loads "/?app". With "&empty", the first start adds no samples.
 const parameters = new URLSearchParams(location.search);
@@ -14,6 +15,7 @@ async function startApp() {
   const dependencies = createDependencies(await createPreviewAdapters());
   await fillSampleLibraryOnce(dependencies, !parameters.has("empty"));
   window.previewControls = createPreviewControls(dependencies);
+  suppressClickAfterDrag();
   registerRootComponent(() => <App dependencies={dependencies} />);
 }
 

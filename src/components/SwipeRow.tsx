@@ -49,8 +49,6 @@ export function SwipeRow({ leftAction, rightAction, children }: SwipeRowProps) {
     });
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
-    // The end of a swipe must not also press the row.
-    pointerEvents: offset.get() === 0 ? "auto" : "none",
   }));
 
   return (
