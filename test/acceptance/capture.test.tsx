@@ -34,6 +34,16 @@ it("shows an invalid address's error and keeps the typed text", async () => {
   expect(screen.getByLabelText("Address")).toHaveDisplayValue("javascript:alert(1)");
 });
 
+it("removes a field's error when the field is edited", async () => {
+  await openCaptureTab("Link");
+  await pressControl("Save");
+  await screen.findByText("Enter a web address.");
+
+  await enterText("Address", "e");
+
+  expect(screen.queryByText("Enter a web address.")).toBeNull();
+});
+
 it("creates one item for a double tap on Save", async () => {
   const dependencies = await openCaptureTab("Note");
   await enterText("Title", "Once");
